@@ -1,0 +1,3 @@
+import type { AppLock } from "./types";
+
+export const appLock: AppLock = {};

@@ -1,0 +1,3 @@
+import type { Archiver } from "./types";
+
+export const archiver: Archiver = {};

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from "./types";
+
+export const pdfPrinter: PdfPrinter = {};

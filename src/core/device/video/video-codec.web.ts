@@ -1,0 +1,3 @@
+import type { VideoCodec } from "./types";
+
+export const videoCodec: VideoCodec = {};

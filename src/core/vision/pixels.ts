@@ -1,0 +1,13 @@
+import type { Rect, Size } from "../model/primitives";
+
+/** Row-major RGBA pixels, four bytes each. */
+export interface PixelBuffer extends Size {
+  readonly data: Uint8Array | Uint8ClampedArray;
+}
+
+/** A decoded picture that stays outside the JavaScript heap and is read region by region. */
+export interface PixelSource extends Size {
+  /** Reads `region`, resampled to `outputSize` if given. Pixels outside the picture are zero. */
+  read(region: Rect, outputSize?: Size): PixelBuffer;
+  close(): void;
+}
