@@ -1,0 +1,53 @@
+import { DefaultTheme, type LinkingOptions, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactNode, Suspense } from "react";
+import { ErrorBoundary } from "../components/error-boundary";
+import { LoadingScreen } from "../components/fallback-screens";
+import { usePalette } from "../theme/palette-provider";
+import type { Route } from "./routes/define-route";
+import { STACK_ROUTES } from "./routes/stack-routes";
+import { TAB_PATHS, TabNavigator } from "./tab-navigator";
+
+const Stack = createNativeStackNavigator();
+
+const ROUTE_ENTRIES = Object.entries(STACK_ROUTES) as [string, Route<object>][];
+
+const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
+  prefixes: [],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: TAB_PATHS },
+      ...Object.fromEntries(ROUTE_ENTRIES.map(([name, route]) => [name, route.path])),
+    },
+  },
+};
+
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary>
+      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
+
+export function RootNavigator() {
+  const { isDark, page } = usePalette();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: page },
+  };
+  return (
+    <NavigationContainer theme={theme} linking={LINKING} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {ROUTE_ENTRIES.map(([name, { Screen }]) => (
+          <Stack.Screen key={name} name={name}>
+            {({ route }) => <Screen {...route.params} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

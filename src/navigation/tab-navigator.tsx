@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { lazy, Suspense } from "react";
+import { LoadingScreen } from "../components/fallback-screens";
+import { HomeScreen } from "../features/subjects/screens/home-screen";
+import type { TabParamList } from "./routes/stack-routes";
+import { TabBar } from "./tab-bar";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const SettingsScreen = lazy(async () => ({
+  default: (await import("../features/settings/screens/settings-screen")).SettingsScreen,
+}));
+
+export const TAB_PATHS: Record<keyof TabParamList, string> = {
+  Home: "",
+  Exercises: "exercises",
+  Tools: "tools",
+  Settings: "settings",
+};
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Suspense fallback={<LoadingScreen />}>{children}</Suspense>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import { createPoseDetector } from "../modules/pose-model/pose-detector.web";
+import { createDevice } from "../src/core/device/device.web";
+import { renderApp } from "./render-app";
+
+renderApp({ device: createDevice(), poseDetector: createPoseDetector() });
+
+window.addEventListener("load", () => void navigator.serviceWorker.register("/service-worker.js"));
