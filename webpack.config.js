@@ -1,9 +1,20 @@
 const path = require("node:path");
+const CopyWebpackPlugin = require("copy-webpack-plugin");
 const HtmlWebpackPlugin = require("html-webpack-plugin");
 const webpack = require("webpack");
 const { GenerateSW } = require("workbox-webpack-plugin");
 
 const ENTRY_PATHS = { release: "./web/index.ts", dev: "./dev/web.ts" };
+
+/** Allows only the app's own origin, and the blob: and data: URLs that it creates itself. */
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'self' blob: data:",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self' 'unsafe-inline'",
+  "object-src 'none'",
+  "base-uri 'self'",
+  "form-action 'none'",
+].join("; ");
 
 /** Packages that publish JSX, Flow or worklets and so need Babel. */
 const UNCOMPILED_PACKAGES =
@@ -45,7 +56,13 @@ module.exports = ({ entry = "release" } = {}, { mode = "production" } = {}) => (
     ],
   },
   plugins: [
-    new HtmlWebpackPlugin({ template: "web/index.html" }),
+    new HtmlWebpackPlugin({
+      template: "web/index.html",
+      meta: mode === "production" && {
+        policy: { "http-equiv": "Content-Security-Policy", content: CONTENT_SECURITY_POLICY },
+      },
+    }),
+    new CopyWebpackPlugin({ patterns: ["assets", "web/manifest.webmanifest"] }),
     new webpack.DefinePlugin({
       __DEV__: mode === "development",
       "process.env": JSON.stringify({ NODE_ENV: mode, EXPO_OS: "web" }),
