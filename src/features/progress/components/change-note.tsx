@@ -1,0 +1,42 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import CircleSlash from "lucide-react-native/icons/circle-slash";
+import EqualApproximately from "lucide-react-native/icons/equal-approximately";
+import ThumbsDown from "lucide-react-native/icons/thumbs-down";
+import ThumbsUp from "lucide-react-native/icons/thumbs-up";
+import { LAYOUT, Row } from "../../../components/layout";
+import { Pill } from "../../../components/pill";
+import { Text } from "../../../components/text";
+import { SPACING } from "../../../theme/tokens";
+import { describeBaseline, formatVerdict } from "../domain/change-text";
+import type { Change } from "../domain/changes";
+
+// No arrows for improved and worse: a falling value is often the improvement.
+const VERDICT_STYLES = {
+  improved: { tone: "normal", icon: ThumbsUp },
+  worse: { tone: "mild", icon: ThumbsDown },
+  within_error: { tone: "primary", icon: EqualApproximately },
+  changed: { tone: "primary", icon: ArrowLeftRight },
+  incomparable: { tone: "primary", icon: CircleSlash },
+} as const;
+
+/** A verdict as colour, icon and word. */
+export function VerdictPill({ change }: { readonly change: Change }) {
+  const { tone, icon } = VERDICT_STYLES[change.verdict];
+  return (
+    <Pill label={formatVerdict(change)} tone={tone} icon={change.estimated ? CircleDashed : icon} />
+  );
+}
+
+/** A verdict beside the earlier value and its date. Without a change, nothing is rendered. */
+export function ChangeNote({ change }: { readonly change: Change | undefined }) {
+  if (!change) return null;
+  return (
+    <Row wrap style={{ columnGap: SPACING.sm, rowGap: SPACING.xs }}>
+      <VerdictPill change={change} />
+      <Text variant="caption" tone="muted" style={LAYOUT.shrink}>
+        {describeBaseline(change)}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,43 @@
+import { listSlots } from "../../../core/measure/slots";
+import type { Measure, MeasureResult } from "../../../core/measure/types";
+import type { PhotoView } from "../../../core/model/primitives";
+import type { Session } from "../../../core/model/session";
+
+/** The part of a session that its history needs: no photos, landmarks or videos. */
+export type MeasuredSession = Pick<Session, "id" | "date" | "mode" | "visit" | "steps" | "metrics">;
+
+/** The value of one measure in one session. */
+export interface Measurement extends Pick<
+  MeasureResult,
+  "measure" | "value" | "flag" | "estimated"
+> {
+  readonly seriesKey: string;
+  readonly view: PhotoView;
+  readonly session: MeasuredSession;
+}
+
+/**
+ * Equal for values of the same measure, view and side. It includes the geometry, because a survey
+ * angle keeps its key when the user gives it other landmarks.
+ */
+export function getSeriesKey({ key, side, overlay }: Measure, view: PhotoView): string {
+  return [key, view, side, overlay.reference, ...overlay.path].join("|");
+}
+
+/** Lists the stored metrics of `session` that belong to a measure. Ruler lengths do not. */
+export function listMeasurements(session: MeasuredSession): Measurement[] {
+  return listSlots(session.steps).flatMap(({ view, measures }) =>
+    measures.flatMap((measure) => {
+      const metric = session.metrics.find(
+        (candidate) =>
+          candidate.key === measure.key &&
+          candidate.view === view &&
+          candidate.side === measure.side,
+      );
+      if (!metric) return [];
+      const { value, flag, estimated } = metric;
+      const seriesKey = getSeriesKey(measure, view);
+      return { seriesKey, measure, view, value, flag, estimated, session };
+    }),
+  );
+}
