@@ -1,0 +1,57 @@
+import { containsPoint, getDistance } from "../../../core/measure/geometry";
+import { getLandmarkName } from "../../../core/measure/landmarks";
+import type { Landmark } from "../../../core/model/photo";
+import type { Point, Rect } from "../../../core/model/primitives";
+
+/** In display points, so the touch target keeps its size at any zoom. */
+const HIT_RADIUS = 24;
+
+/** Anything that can be dragged on the canvas, in image pixels. */
+export interface CanvasPoint extends Point {
+  readonly key: string;
+  /** The accessible name. */
+  readonly label: string;
+  readonly kind: "confirmed" | "estimated" | "lost" | "handle";
+  /** A further area in which a touch hits this point. */
+  readonly hitRect?: Rect;
+}
+
+export interface PointMove {
+  readonly key: string;
+  readonly position: Point;
+  readonly input: "drag" | "nudge";
+}
+
+function getLandmarkKind({ lost, confirmed }: Landmark): CanvasPoint["kind"] {
+  if (lost) return "lost";
+  return confirmed ? "confirmed" : "estimated";
+}
+
+export function toLandmarkPoint(landmark: Landmark): CanvasPoint {
+  const { key, x, y } = landmark;
+  const kind = getLandmarkKind(landmark);
+  const name = getLandmarkName(key);
+  return { key, x, y, kind, label: kind === "confirmed" ? name : `${name}, ${kind}` };
+}
+
+export function createHandle(key: string, label: string, { x, y }: Point): CanvasPoint {
+  return { key, label, x, y, kind: "handle" };
+}
+
+export function findNearest<T extends Point>(
+  candidates: readonly T[],
+  position: Point,
+  maxDistance: number,
+): T | undefined {
+  return candidates
+    .filter((candidate) => getDistance(candidate, position) <= maxDistance)
+    .sort((a, b) => getDistance(a, position) - getDistance(b, position))[0];
+}
+
+/** `unitPx` is the size of one display point in image pixels. */
+export function findHitPoint(points: readonly CanvasPoint[], position: Point, unitPx: number) {
+  return (
+    findNearest(points, position, HIT_RADIUS * unitPx) ??
+    points.find(({ hitRect }) => hitRect && containsPoint(hitRect, position))
+  );
+}
