@@ -1,0 +1,86 @@
+import type { PhotoSlot } from "../../core/measure/types";
+import type { Photo } from "../../core/model/photo";
+import { type Figure, mirrorPart, mirrorPose, poseBentFigure, poseFigure } from "./figure";
+import type { Pose } from "./pose";
+
+export type FigureSlot = Pick<PhotoSlot, "view" | "movement" | "side" | "phase">;
+
+const HANGING = { angles: [0, 0] } as const;
+const HOLDING_SUPPORT = { angles: [40, 85], hand: "fist" } as const;
+
+/** End positions by `Movement` key. A front-view limb movement is written for the left side. */
+const MOVEMENT_POSES: Readonly<Record<string, Omit<Pose, "form">>> = {
+  neck_flexion: { neck: 30, head: 15 },
+  neck_extension: { neck: -22, head: -23 },
+  neck_bend_right: { neck: -24, head: -14 },
+  neck_bend_left: { neck: 24, head: 14 },
+  shoulder_flexion: { arm: { angles: [172, 174] }, otherArm: HANGING },
+  shoulder_extension: { arm: { angles: [-60, -58] }, otherArm: HANGING },
+  shoulder_abduction: { arm: { angles: [155, 158], hand: "flat" }, otherArm: { angles: [9, 8] } },
+  elbow_flexion: { arm: { angles: [8, 150] }, otherArm: HANGING },
+  elbow_extension: { arm: { angles: [25, 25] }, otherArm: HANGING },
+  trunk_flexion: {
+    hip: [-10, 90.3],
+    pelvis: 55,
+    lumbar: 30,
+    thoracic: 18,
+    arm: HANGING,
+    leg: { angles: [7, 7] },
+  },
+  trunk_extension: {
+    hip: [8, 90.5],
+    pelvis: -10,
+    lumbar: -18,
+    thoracic: -6,
+    arm: { angles: [-8, 0] },
+    leg: { angles: [-5.5, -5.5] },
+  },
+  trunk_bend_right: {
+    lumbar: 22,
+    thoracic: 14,
+    arm: { angles: [-4, -10] },
+    otherArm: { angles: [36, 14] },
+  },
+  trunk_bend_left: {
+    lumbar: -22,
+    thoracic: -14,
+    arm: { angles: [36, 14] },
+    otherArm: { angles: [-4, -10] },
+  },
+  hip_flexion: {
+    arm: { angles: [-22, -10] },
+    otherArm: { angles: [70, 105], hand: "fist" },
+    leg: { angles: [115, 0], endAngle: -15 },
+    otherLeg: HANGING,
+  },
+  hip_extension: {
+    arm: HOLDING_SUPPORT,
+    leg: { angles: [-20, -20], endAngle: -12 },
+    otherLeg: HANGING,
+  },
+  hip_abduction: {
+    arm: { angles: [42, -45] },
+    otherArm: { angles: [25, 60], hand: "fist" },
+    leg: { angles: [40, 40], endAngle: 40 },
+    otherLeg: HANGING,
+  },
+  knee_flexion: {
+    arm: HOLDING_SUPPORT,
+    leg: { angles: [-4, -128], endAngle: -150 },
+    otherLeg: HANGING,
+  },
+  knee_extension: { arm: HOLDING_SUPPORT },
+  ankle_dorsiflexion: { leg: { angles: [18, 18], endAngle: 38 }, otherLeg: HANGING },
+  ankle_plantarflexion: { leg: { angles: [26, 26], endAngle: -22 }, otherLeg: HANGING },
+};
+
+/** Poses the figure as the camera should see the subject in `slot`. */
+export function poseSlotFigure(slot: FigureSlot, cameraEnd?: Photo["cameraEnd"]): Figure {
+  const { view, movement, side, phase } = slot;
+  if (view === "bend") return poseBentFigure(cameraEnd);
+  const movementPose = movement && phase !== "neutral" ? MOVEMENT_POSES[movement] : undefined;
+  if (view === "right") return poseFigure({ ...movementPose, form: "side" });
+  if (view === "left") return poseFigure({ ...movementPose, form: "side" }).map(mirrorPart);
+  const pose: Pose = { ...movementPose, form: view === "back" ? "back" : "front" };
+  return poseFigure(side === "right" ? mirrorPose(pose) : pose);
+}
