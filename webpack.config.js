@@ -42,6 +42,8 @@ module.exports = ({ entry = "release" } = {}, { mode = "production" } = {}) => (
     alias: { "react-native$": "react-native-web" },
     extensions: [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".js", ".json"],
   },
+  // jsPDF imports these on demand, for methods that the app does not call.
+  externals: ["canvg", "dompurify", "html2canvas"],
   module: {
     rules: [
       // React Navigation's ES modules call require() and omit file extensions.

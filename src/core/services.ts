@@ -16,6 +16,8 @@ export interface AppServices extends Services {
   readonly storage: Storage;
 }
 
+export type StorageServices = Pick<AppServices, "device" | "storage">;
+
 export const ServicesContext = createContext<AppServices | undefined>(undefined);
 
 export function useServices(): AppServices {

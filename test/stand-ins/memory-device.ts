@@ -24,7 +24,20 @@ export function createMemoryFileStore(entries = new Map(), temporaryFiles = new 
     entries,
     readBytes,
     readText: async (path) => Buffer.from(await readBytes(path)).toString(),
-    getUri: async (path) => `memory://${path}`,
+    exists: async (path) => entries.has(path),
+    async getUri(path) {
+      temporaryFiles.set(`memory://${path}`, await readBytes(path));
+      return `memory://${path}`;
+    },
+    async openTextWriter(path) {
+      entries.set(path, Buffer.alloc(0));
+      return {
+        write: async (text) =>
+          void entries.set(path, Buffer.concat([entries.get(path), Buffer.from(text)])),
+        close: async () => {},
+      };
+    },
+    copyFrom: async (uri, path) => void entries.set(path, temporaryFiles.get(uri)),
     write: async (path, content) => void entries.set(path, Buffer.from(content)),
     async moveFrom(temporaryUri, path) {
       entries.set(path, temporaryFiles.get(temporaryUri));

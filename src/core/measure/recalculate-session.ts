@@ -1,4 +1,5 @@
 import type { Photo } from "../model/photo";
+import type { Mode } from "../model/primitives";
 import type { Metric, Session } from "../model/session";
 import { applyRuleTexts, matchConclusionRules } from "./conclusion-rules";
 import { computeScale, measureLine } from "./ruler";
@@ -10,28 +11,31 @@ function applyScale(photo: Photo): Photo {
   return scalePxPerCm === photo.scalePxPerCm ? photo : { ...photo, scalePxPerCm };
 }
 
-function listRulerMetrics({ id: photoId, view, rulers, scalePxPerCm }: Photo): Metric[] {
+function listRulerValues({ rulers, scalePxPerCm }: Photo) {
   return rulers.flatMap((ruler, index) => {
     const lengthCm = measureLine(ruler, scalePxPerCm);
     if (lengthCm === undefined) return [];
     const value = roundForUnit(lengthCm, "cm");
-    return { key: `ruler_${index + 1}`, photoId, view, value, unit: "cm", estimated: false };
+    return { key: `ruler_${index + 1}`, value, unit: "cm", estimated: false } as const;
   });
 }
 
-function listSlotMetrics({ photo, results }: SlotResults): Metric[] {
+function listSlotMetrics({ photo, results }: SlotResults, sessionMode: Mode): Metric[] {
   if (!photo) return [];
-  const measureMetrics = results.map(({ measure, value, flag, estimated }) => ({
-    key: measure.key,
-    photoId: photo.id,
-    view: photo.view,
-    side: measure.side,
+  const measureValues = results.map(({ measure: { key, side, unit }, value, flag, estimated }) => ({
+    key,
+    side,
     value,
-    unit: measure.unit,
+    unit,
     flag,
     estimated,
   }));
-  return [...measureMetrics, ...listRulerMetrics(photo)];
+  return [...measureValues, ...listRulerValues(photo)].map((values) => ({
+    ...values,
+    photoId: photo.id,
+    view: photo.view,
+    mode: photo.mode ?? sessionMode,
+  }));
 }
 
 /** Rewrites every derived field of `input`: scales, metrics, rule texts and status. */
@@ -41,7 +45,7 @@ export function recalculateSession(input: Session): Session {
   const ruleTexts = matchConclusionRules(session.protocol?.conclusionRules ?? [], slotResults);
   return {
     ...session,
-    metrics: slotResults.flatMap(listSlotMetrics),
+    metrics: slotResults.flatMap((results) => listSlotMetrics(results, session.mode)),
     conclusion: applyRuleTexts(session.conclusion, session.ruleTexts, ruleTexts),
     ruleTexts,
     status: session.status === "complete" && canCompleteSession(session) ? "complete" : "draft",

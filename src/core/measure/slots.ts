@@ -26,7 +26,8 @@ function mergeSlots(first: PhotoSlot, second: PhotoSlot): PhotoSlot {
 /** Lists the photos that `steps` need, in capture order. Steps that need the same view share it. */
 export function listSlots(steps: readonly Step[]): PhotoSlot[] {
   const slotsById = new Map<string, PhotoSlot>();
-  for (const slot of steps.flatMap((step) => TESTS[step.testType].listSlots(step))) {
+  const activeSteps = steps.filter((step) => !step.skipped);
+  for (const slot of activeSteps.flatMap((step) => TESTS[step.testType].listSlots(step))) {
     const existingSlot = slotsById.get(slot.id);
     slotsById.set(slot.id, existingSlot ? mergeSlots(existingSlot, slot) : slot);
   }

@@ -53,6 +53,8 @@ export interface Measure {
   readonly scale: Range;
   /** The smallest change between sessions that exceeds measurement error. */
   readonly changeThreshold?: number;
+  /** Replaces `changeThreshold` when the two sessions have different examiners. */
+  readonly interExaminerThreshold?: number;
   /** A change towards this value is an improvement. Absent when no direction is better. */
   readonly optimum?: number;
   readonly overlay: MeasureOverlay;

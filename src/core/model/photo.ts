@@ -47,6 +47,8 @@ export const photoSchema = z.object({
   /** A point on the plumb line, once the user has moved it. */
   plumbPoint: pointSchema.optional(),
   landmarks: z.array(landmarkSchema),
+  /** How the landmarks were placed; manual after a fallback. Absent until that is decided. */
+  mode: modeSchema.optional(),
   markers: z.array(markerSchema),
   /** True once face detection and the mode's automatic placement have run or been cancelled. */
   placementDone: z.boolean(),

@@ -23,6 +23,7 @@ export const metricSchema = z.object({
   /** Absent for a measure that has no normal range. */
   flag: flagSchema.optional(),
   estimated: z.boolean(),
+  mode: modeSchema,
 });
 export type Metric = z.infer<typeof metricSchema>;
 
@@ -40,6 +41,8 @@ export const sessionSchema = z.object({
   date: dateTimeSchema,
   testType: testTypeSchema,
   mode: modeSchema,
+  /** The mode that the user chose, when a fallback has changed `mode`. New photos still use it. */
+  chosenMode: modeSchema.optional(),
   status: z.enum(["draft", "complete"]),
   /** A snapshot, so later edits never change a past result. */
   protocol: protocolSchema.pick({ id: true, name: true, conclusionRules: true }).optional(),

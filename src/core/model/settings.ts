@@ -45,6 +45,6 @@ export const DEFAULT_SETTINGS: Settings = {
   appLockEnabled: false,
 };
 
-export function listSettingsFiles(settings: Settings): string[] {
+export function listSettingsFiles(settings: Pick<Settings, "logoUri" | "bannerUri">): string[] {
   return [settings.logoUri, settings.bannerUri].filter((path) => path !== undefined);
 }

@@ -29,6 +29,8 @@ export const stepSchema = z.object({
   sides: z.array(sideSchema).optional(),
   /** Survey and goniometer only: a snapshot, so later edits never change a past result. */
   survey: surveySchema.optional(),
+  /** Protocol sessions only. A skipped step asks for no photo, landmark or video. */
+  skipped: z.boolean().optional(),
 });
 /** One test of a session or protocol. */
 export type Step = z.infer<typeof stepSchema>;

@@ -32,14 +32,17 @@ export abstract class RecordReader {
     return this.readRecords(table, await this.listKeys(getRecordKey(table, "")));
   }
 
-  /** Returns the original key and the stored text of each quarantined record. */
-  async listQuarantined(): Promise<{ key: string; text: string }[]> {
+  /** `isReplaced` is true once the original `key` has been written again, as by a restore. */
+  async listQuarantined(): Promise<{ key: string; text: string; isReplaced: boolean }[]> {
     const flags = await this.readTexts([QUARANTINE_FLAG_KEY]);
     if (!flags[QUARANTINE_FLAG_KEY]) return [];
-    const texts = await this.readTexts(await this.listKeys(QUARANTINE_PREFIX));
-    return Object.entries(texts).flatMap(([key, text]) =>
-      text ? { key: key.slice(QUARANTINE_PREFIX.length), text } : [],
-    );
+    const copyKeys = await this.listKeys(QUARANTINE_PREFIX);
+    const originalKeys = copyKeys.map((key) => key.slice(QUARANTINE_PREFIX.length));
+    const texts = await this.readTexts([...copyKeys, ...originalKeys]);
+    return originalKeys.flatMap((key) => {
+      const text = texts[QUARANTINE_PREFIX + key];
+      return text ? { key, text, isReplaced: texts[key] !== text } : [];
+    });
   }
 
   private async readRecords<T>(table: Table<T>, keys: string[]): Promise<T[]> {

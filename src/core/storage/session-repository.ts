@@ -56,6 +56,8 @@ export function createSessionRepository(database: Database) {
   return {
     get: (sessionId: string) => database.get(SESSIONS, sessionId),
 
+    getMany: (sessionIds: readonly string[]) => database.getMany(SESSIONS, sessionIds),
+
     /** The subject's timeline, from newest to oldest. */
     listSummaries: async (subjectId: string) =>
       (await readTimeline(database, subjectId)).filter((summary) => !summary.isEmpty),

@@ -36,6 +36,7 @@ function createFileStore(rootDirectory: string): NativeFileStore {
     getAbsolutePath,
     prepareWrite,
     getUri: async (path) => toFileUri(getAbsolutePath(path)),
+    exists: (path) => fs.exists(getAbsolutePath(path)),
     readBytes: async (path) => toByteArray(await fs.readFile(getAbsolutePath(path), "base64")),
     readText: (path) => fs.readFile(getAbsolutePath(path), "utf8"),
     async write(path, content) {
@@ -43,6 +44,12 @@ function createFileStore(rootDirectory: string): NativeFileStore {
       if (typeof content === "string") await fs.writeFile(absolutePath, content, "utf8");
       else await fs.writeFile(absolutePath, fromByteArray(content), "base64");
     },
+    async openTextWriter(path) {
+      const absolutePath = await prepareWrite(path);
+      await fs.writeFile(absolutePath, "", "utf8");
+      return { write: (text) => fs.appendFile(absolutePath, text, "utf8"), close: async () => {} };
+    },
+    copyFrom: async (uri, path) => fs.copyFile(toAbsolutePath(uri), await prepareWrite(path)),
     moveFrom: async (uri, path) => fs.moveFile(toAbsolutePath(uri), await prepareWrite(path)),
     remove: (path) => removeIfPresent(getAbsolutePath(path)),
     clear: () => removeIfPresent(rootDirectory),
@@ -50,7 +57,20 @@ function createFileStore(rootDirectory: string): NativeFileStore {
 }
 
 export const files = createFileStore(`${fs.DocumentDirectoryPath}/aplomb`);
-export const cache = createFileStore(`${fs.CachesDirectoryPath}/aplomb`);
+
+/** Includes what the pickers, the camera and the PDF printer leave in the system's directories. */
+async function clearTemporaryDirectories(): Promise<void> {
+  for (const directory of new Set([fs.CachesDirectoryPath, fs.TemporaryDirectoryPath])) {
+    const entries = await fs.readDir(directory);
+    // iOS keeps entries of its own there that an app may not delete.
+    await Promise.allSettled(entries.map((entry) => fs.unlink(entry.path)));
+  }
+}
+
+export const cache: NativeFileStore = {
+  ...createFileStore(`${fs.CachesDirectoryPath}/aplomb`),
+  clear: clearTemporaryDirectories,
+};
 
 export function discardTemporaryFile(uri: string): Promise<void> {
   return removeIfPresent(toAbsolutePath(uri));

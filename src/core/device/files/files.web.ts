@@ -14,6 +14,10 @@ export async function discardTemporaryFile(objectUrl: string): Promise<void> {
   URL.revokeObjectURL(objectUrl);
 }
 
+function ignoreNotFound(error: DOMException): undefined {
+  if (error.name !== "NotFoundError") throw error;
+}
+
 /** Resolves `fullPath` in the origin private file system to its parent directory and name. */
 async function resolvePath(fullPath: string, options?: FileSystemGetDirectoryOptions) {
   const segments = fullPath.split("/");
@@ -55,12 +59,9 @@ function createFileStore(rootName: string): WebFileStore {
 
   async function removeEntry(fullPath: string): Promise<void> {
     revokeObjectUrls(fullPath);
-    try {
-      const { directory, name } = await resolvePath(fullPath);
-      await directory.removeEntry(name, { recursive: true });
-    } catch (error) {
-      if ((error as DOMException).name !== "NotFoundError") throw error;
-    }
+    await resolvePath(fullPath)
+      .then(({ directory, name }) => directory.removeEntry(name, { recursive: true }))
+      .catch(ignoreNotFound);
   }
 
   return {
@@ -74,6 +75,9 @@ function createFileStore(rootName: string): WebFileStore {
       objectUrlsByFullPath.set(fullPath, objectUrl);
       return objectUrl;
     },
+    exists: async (path) => (await readFile(path).catch(ignoreNotFound)) !== undefined,
+    openTextWriter: openWritable,
+    copyFrom: async (uri, path) => write(path, await readBlob(uri)),
     readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
     readText: async (path) => (await readFile(path)).text(),
     async moveFrom(temporaryUri, path) {

@@ -30,8 +30,9 @@ export function createPixelSource(bitmap: ImageBitmap): PixelSource {
   return {
     width: bitmap.width,
     height: bitmap.height,
-    read(region, outputSize = { width: region.w, height: region.h }) {
+    read(region, outputSize = { width: region.w, height: region.h }, sampling = "smooth") {
       const context = createCanvasContext(outputSize);
+      context.imageSmoothingEnabled = sampling === "smooth";
       drawRegion(context, bitmap, region);
       return context.getImageData(0, 0, outputSize.width, outputSize.height);
     },

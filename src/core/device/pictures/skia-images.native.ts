@@ -11,7 +11,7 @@ import {
 } from "@shopify/react-native-skia";
 import { toRect } from "../../drawing/sizes";
 import type { Rect, Size } from "../../model/primitives";
-import type { PixelSource } from "../../vision/pixels";
+import type { PixelSource, Sampling } from "../../vision/pixels";
 import { toAbsolutePath } from "../files/files.native";
 import { EXPORT_JPEG_QUALITY } from "./encoding";
 
@@ -39,6 +39,7 @@ export function renderRegion<T>(
   region: Rect,
   size: Size,
   readSurface: (surface: SkSurface) => T,
+  sampling: Sampling = "smooth",
 ): T {
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Could not create a ${size.width}×${size.height} surface.`);
@@ -49,8 +50,8 @@ export function renderRegion<T>(
         image,
         toSkiaRect(region),
         toSkiaRect(toRect(size)),
-        FilterMode.Linear,
-        MipmapMode.Linear,
+        sampling === "smooth" ? FilterMode.Linear : FilterMode.Nearest,
+        sampling === "smooth" ? MipmapMode.Linear : MipmapMode.None,
       );
     return readSurface(surface);
   } finally {
@@ -87,9 +88,15 @@ export async function openPixels(fileUri: string): Promise<PixelSource> {
   encodedImage.dispose();
   return {
     ...size,
-    read: (region, outputSize = { width: region.w, height: region.h }) => ({
+    read: (region, outputSize = { width: region.w, height: region.h }, sampling) => ({
       ...outputSize,
-      data: renderRegion(image, region, outputSize, (surface) => readRgba(surface, outputSize)),
+      data: renderRegion(
+        image,
+        region,
+        outputSize,
+        (surface) => readRgba(surface, outputSize),
+        sampling,
+      ),
     }),
     close: () => image.dispose(),
   };

@@ -44,6 +44,7 @@ export const GOLDEN_RATIO: Measure = {
   gradedBy: GOLDEN_DEVIATION,
   bands: { normal: [1.569, 1.667], mild: [1.489, 1.747], basis: "mixed" },
   scale: [1.4, 1.8],
+  changeThreshold: 0.03,
   caveat:
     "This is a proportion and says nothing about health. Nearly half of healthy adults fall outside the band.",
 };

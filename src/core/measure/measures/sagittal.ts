@@ -15,6 +15,7 @@ export const CRANIOVERTEBRAL: Measure = {
   bands: { normal: [50, Infinity], mild: [45, Infinity], basis: "established" },
   scale: [30, 70],
   changeThreshold: 5,
+  interExaminerThreshold: 5.5,
   optimum: 90,
   overlay: { path: ["C7", "tragus"], reference: "horizontal" },
   description:

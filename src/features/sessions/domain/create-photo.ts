@@ -3,7 +3,7 @@ import { createId } from "../../../core/ids";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
-import type { AppServices } from "../../../core/services";
+import type { StorageServices } from "../../../core/services";
 import { getSessionDirectory } from "../../../core/storage/file-paths";
 
 export const MAX_PHOTO_SIDE_PX = 4096;
@@ -13,7 +13,7 @@ export type PhotoFiles = Pick<Photo, "uri" | "thumbnailUri" | "widthPx" | "heigh
 
 /** Moves `picture` into the directory of `session` and writes its thumbnail beside it. */
 export async function storePhotoFiles(
-  { device, storage }: Pick<AppServices, "device" | "storage">,
+  { device, storage }: StorageServices,
   session: Pick<Session, "id" | "subjectId">,
   picture: TemporaryPicture,
 ): Promise<PhotoFiles> {

@@ -60,6 +60,7 @@ function createVideoTask(session: Session, { id }: Step): SessionTask {
 export function listSessionTasks(session: Session): SessionTask[] {
   const sharedSlots = listSlots(session.steps);
   return session.steps.flatMap((step) => {
+    if (step.skipped) return [];
     if (step.testType === "video") return createVideoTask(session, step);
     return listSlots([step]).map((slot) =>
       createPhotoTask(session, step, sharedSlots.find(({ id }) => id === slot.id) ?? slot),

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { FlatList } from "react-native";
 import { Button } from "../../../components/button";
 import { Dialog } from "../../../components/dialog";
@@ -14,9 +14,13 @@ import { SubjectRow } from "./subject-row";
 interface SubjectPickerProps {
   onPick(subjectId: string): void;
   onClose(): void;
+  /** Called before the new-person form opens. */
+  onAddSubject?(): void;
+  /** Shown above the search field. */
+  readonly children?: ReactNode;
 }
 
-export function SubjectPicker({ onPick, onClose }: SubjectPickerProps) {
+export function SubjectPicker({ onPick, onClose, onAddSubject, children }: SubjectPickerProps) {
   const navigation = useNavigation();
   const subjectList = useSubjectList();
   const [query, setQuery] = useState("");
@@ -30,6 +34,7 @@ export function SubjectPicker({ onPick, onClose }: SubjectPickerProps) {
 
   function addSubject() {
     onClose();
+    onAddSubject?.();
     navigation.navigate("SubjectEdit", {});
   }
 
@@ -42,6 +47,7 @@ export function SubjectPicker({ onPick, onClose }: SubjectPickerProps) {
       }
       onClose={onClose}
     >
+      {children}
       {subjects.length > 0 && (
         <SearchField label="Search people" value={query} onChangeText={setQuery} />
       )}
