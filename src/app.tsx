@@ -7,6 +7,7 @@ import { ToastHost } from "./components/toast";
 import { type AppServices, type Services, ServicesContext, useServices } from "./core/services";
 import { createStorage } from "./core/storage/storage";
 import { OnboardingScreen } from "./features/onboarding/screens/onboarding-screen";
+import { LockOverlay } from "./features/privacy/components/lock-overlay";
 import { UnsavedSessionBanner } from "./features/sessions/components/unsaved-session-banner";
 import { loadSettings, useSetting } from "./features/settings/store/settings-store";
 import { useEntitlementSync } from "./features/subscription/hooks/use-entitlement-sync";
@@ -15,7 +16,8 @@ import { PaletteProvider } from "./theme/palette-provider";
 import { PALETTES } from "./theme/palettes";
 
 async function initializeApp({ device, storage }: AppServices): Promise<void> {
-  await Promise.all([device.loadFonts(), loadSettings(storage), storage.database.sweep()]);
+  // On a phone, fonts are copied into the cache that the sweep empties.
+  await Promise.all([loadSettings(storage), storage.database.sweep().then(device.loadFonts)]);
 }
 
 function MainContent() {
@@ -28,6 +30,7 @@ function MainContent() {
     <>
       <RootNavigator />
       <UnsavedSessionBanner />
+      <LockOverlay />
     </>
   );
 }

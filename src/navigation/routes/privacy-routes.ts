@@ -1,4 +1,4 @@
-import { type Routes } from "./define-route";
+import { defineRoute, type Routes } from "./define-route";
 
 export type PrivacyParamList = {
   Backup: undefined;
@@ -7,4 +7,21 @@ export type PrivacyParamList = {
   Credits: undefined;
 };
 
-export const PRIVACY_ROUTES: Partial<Routes<PrivacyParamList>> = {};
+export const PRIVACY_ROUTES: Routes<PrivacyParamList> = {
+  Backup: defineRoute(
+    "settings/backup",
+    async () => (await import("../../features/backup/screens/backup-screen")).BackupScreen,
+  ),
+  Restore: defineRoute(
+    "settings/restore",
+    async () => (await import("../../features/backup/screens/restore-screen")).RestoreScreen,
+  ),
+  Legal: defineRoute(
+    "settings/legal",
+    async () => (await import("../../features/privacy/screens/legal-screen")).LegalScreen,
+  ),
+  Credits: defineRoute(
+    "settings/credits",
+    async () => (await import("../../features/privacy/screens/credits-screen")).CreditsScreen,
+  ),
+};
