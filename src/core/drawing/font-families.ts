@@ -4,3 +4,5 @@ export const FONT_FAMILIES = {
   body: "SourceSans3-Regular",
   bodyStrong: "SourceSans3-SemiBold",
 } as const;
+
+export type FontName = keyof typeof FONT_FAMILIES;

@@ -1,4 +1,5 @@
 import type { Point } from "../model/primitives";
+import type { FontName } from "./font-families";
 
 // Overlays are lists of these shapes. All coordinates and sizes are in image pixels.
 
@@ -36,7 +37,7 @@ export interface TextShape {
   readonly position: Point;
   readonly anchor: "start" | "middle" | "end";
   readonly text: string;
-  readonly font: "body" | "display";
+  readonly font: FontName;
   readonly fontSize: number;
   readonly color: string;
 }

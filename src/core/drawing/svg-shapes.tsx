@@ -2,7 +2,7 @@ import { Circle, Polyline, Rect, Text } from "react-native-svg";
 import { FONT_FAMILIES } from "./font-families";
 import type { Shape } from "./shapes";
 
-function SvgShape({ shape }: { readonly shape: Shape }) {
+export function SvgShape({ shape }: { readonly shape: Shape }) {
   switch (shape.kind) {
     case "polyline":
       return (

@@ -1,0 +1,54 @@
+import { getExportMasks, renderMaskedPicture } from "../../../core/device/pictures/masked-picture";
+import type { Photo } from "../../../core/model/photo";
+import type { UnitSystem } from "../../../core/model/settings";
+import type { AppServices } from "../../../core/services";
+import { loadSession } from "../../sessions/store/session-store";
+import { getSettings } from "../../settings/store/settings-store";
+import { canUseTool } from "../../subscription/store/entitlement";
+import { type Branding, NO_BRANDING, readBranding } from "./branding";
+import { toDataUri } from "./embedded-picture";
+
+/** What a function that builds an `ExportDocument` may use. */
+export interface ExportContext {
+  readonly services: AppServices;
+  readonly units: UnitSystem;
+  readonly branding: Branding;
+  /**
+   * Returns the masked photo as a `data:` URI, or undefined when it has no file.
+   * Rejects with an `UndecidedMaskError`, which the exporter turns into a question to the user.
+   */
+  loadMaskedPhoto(
+    sessionId: string,
+    photoId: string,
+    maxSidePx: number,
+  ): Promise<string | undefined>;
+}
+
+export class UndecidedMaskError extends Error {
+  override name = "UndecidedMaskError";
+
+  constructor(
+    readonly sessionId: string,
+    readonly photo: Photo,
+  ) {
+    super(`The masks of photo ${photo.id} are undecided.`);
+  }
+}
+
+export async function createExportContext(services: AppServices): Promise<ExportContext> {
+  const { device, storage } = services;
+  const settings = getSettings();
+  return {
+    services,
+    units: settings.units,
+    branding: canUseTool("branding") ? await readBranding(device.files, settings) : NO_BRANDING,
+
+    async loadMaskedPhoto(sessionId, photoId, maxSidePx) {
+      const session = await loadSession(storage, sessionId);
+      const photo = session?.photos.find(({ id }) => id === photoId);
+      if (!photo?.uri) return undefined;
+      if (!getExportMasks(photo)) throw new UndecidedMaskError(sessionId, photo);
+      return toDataUri((await renderMaskedPicture(device, photo, maxSidePx)).bytes);
+    },
+  };
+}
