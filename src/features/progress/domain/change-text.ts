@@ -17,9 +17,14 @@ export function formatVerdict({ verdict, estimated }: Change): string {
   return estimated && verdict !== "incomparable" ? `${label} (estimated)` : label;
 }
 
+/** The value as Results shows it. An estimated one reads "about 3.0°". */
+export function formatMagnitude(measurement: Measurement): string {
+  return (measurement.estimated ? "about " : "") + formatResultValue(measurement);
+}
+
 /** The value with its sign in words, such as "3.0° right side lower". */
 export function formatMeasurement(measurement: Measurement): string {
-  return [formatResultValue(measurement), describeDirection(measurement)].filter(Boolean).join(" ");
+  return [formatMagnitude(measurement), describeDirection(measurement)].filter(Boolean).join(" ");
 }
 
 /** Such as "3 Jan 2027 (brace on)". */

@@ -13,6 +13,9 @@ import {
 /** Bounds the search for a measure that earlier sessions of the same test all left out. */
 const MAX_SEARCHED_SESSIONS = 20;
 
+/** The JavaScript thread handles touches between two batches. */
+const READ_BATCH_SIZE = 25;
+
 /** A projection of the session records that skips the validation of photos and landmarks. */
 const MEASURED_SESSIONS: Table<MeasuredSession> = {
   name: SESSIONS.name,
@@ -61,6 +64,22 @@ export async function findPreviousMeasurements(
     for (const measurement of candidate ? listMeasurements(candidate) : []) {
       if (missingKeys.delete(measurement.seriesKey)) measurements.push(measurement);
     }
+  }
+  return measurements;
+}
+
+/** Returns every measurement of the subject's saved sessions, from oldest to newest. */
+export async function loadMeasurements(storage: Storage, subjectId: string) {
+  const sessionIds = (await storage.sessions.listSummaries(subjectId))
+    .filter(({ status }) => status === "complete")
+    .map(({ id }) => id)
+    .reverse();
+
+  const measurements: Measurement[] = [];
+  for (let start = 0; start < sessionIds.length; start += READ_BATCH_SIZE) {
+    const batchIds = sessionIds.slice(start, start + READ_BATCH_SIZE);
+    const sessions = await storage.database.getMany(MEASURED_SESSIONS, batchIds);
+    measurements.push(...sessions.flatMap(listMeasurements));
   }
   return measurements;
 }

@@ -1,0 +1,157 @@
+import { memo, useMemo, useRef } from "react";
+import { Pressable, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import Svg from "react-native-svg";
+import { LAYOUT } from "../../../components/layout";
+import { FONT_FAMILIES } from "../../../core/drawing/font-families";
+import { SvgShapes } from "../../../core/drawing/svg-shapes";
+import { getDistance } from "../../../core/measure/geometry";
+import type { Measure } from "../../../core/measure/types";
+import type { Point } from "../../../core/model/primitives";
+import { usePalette } from "../../../theme/palette-provider";
+import { SIZES } from "../../../theme/tokens";
+import { type ChartScales, createChartScales, getChartPoint } from "../domain/chart-scales";
+import {
+  AXIS_FONT_SIZE,
+  createBackdropShapes,
+  createSeriesMarkers,
+  getSeriesStyle,
+  LINE_WIDTH,
+} from "../domain/chart-shapes";
+import { formatRoundValue } from "../domain/chart-text";
+import type { Series } from "../domain/history";
+
+export const CHART_HEIGHT = 204;
+
+const PLOT_BOUNDS = { x: 38, y: 10, h: 170 };
+const CURSOR_WIDTH = 18;
+
+/** gifted-charts draws its lines this far above the position that `yAxisExtraHeight` implies. */
+const LINE_OFFSET = 1;
+
+interface PlotProps {
+  readonly measure: Measure;
+  readonly seriesList: readonly Series[];
+  readonly scales: ChartScales;
+}
+
+const Plot = memo(function Plot({ measure, seriesList, scales }: PlotProps) {
+  const palette = usePalette();
+  const { plot, valueAxis } = scales;
+  const svgProps = { width: plot.x + plot.w, height: CHART_HEIGHT, style: LAYOUT.overlay };
+  const markers = seriesList.flatMap((series, index) =>
+    createSeriesMarkers(series, scales, getSeriesStyle(index, palette)),
+  );
+  const dataSet = seriesList.map(({ measurements }, index) => {
+    const { color, dashLength } = getSeriesStyle(index, palette);
+    return {
+      color,
+      strokeDashArray: dashLength ? [dashLength, dashLength] : undefined,
+      data: measurements.map(({ session, value }) => ({
+        x: scales.getX(session.date) - plot.x,
+        value: value - valueAxis.min,
+      })),
+    };
+  });
+
+  return (
+    <View aria-hidden style={LAYOUT.overlay}>
+      <Svg {...svgProps}>
+        <SvgShapes shapes={createBackdropShapes(seriesList, scales, palette)} />
+      </Svg>
+      <LineChart
+        dataSet={dataSet}
+        width={plot.w}
+        height={plot.h}
+        xScale={1}
+        xOffset={0}
+        initialSpacing={0}
+        endSpacing={0}
+        // The library sizes its drawing by this spacing even when every point has its own `x`.
+        spacing={plot.w / Math.max(...dataSet.map(({ data }) => data.length))}
+        maxValue={valueAxis.max - valueAxis.min}
+        noOfSections={valueAxis.ticks.length - 1}
+        yAxisLabelTexts={valueAxis.ticks.map((tick) => formatRoundValue(tick, measure.unit))}
+        yAxisLabelWidth={plot.x}
+        yAxisExtraHeight={plot.y + LINE_OFFSET}
+        yAxisThickness={0}
+        yAxisTextStyle={{
+          color: palette.muted,
+          fontFamily: FONT_FAMILIES.body,
+          fontSize: AXIS_FONT_SIZE,
+        }}
+        allowFontScaling={false}
+        xAxisColor={palette.muted}
+        rulesColor={palette.border}
+        rulesType="solid"
+        thickness={LINE_WIDTH}
+        hideDataPoints
+        disableScroll
+      />
+      <Svg {...svgProps}>
+        <SvgShapes shapes={markers} />
+      </Svg>
+    </View>
+  );
+});
+
+function findNearestSession(seriesList: readonly Series[], scales: ChartScales, point: Point) {
+  return seriesList
+    .flatMap(({ measurements }) => measurements)
+    .map((measurement) => ({
+      sessionId: measurement.session.id,
+      distance: getDistance(getChartPoint(scales, measurement), point),
+    }))
+    .reduce((a, b) => (b.distance < a.distance ? b : a));
+}
+
+interface ProgressChartProps extends Omit<PlotProps, "scales"> {
+  readonly width: number;
+  readonly selectedDate: string;
+  onSelectSession(sessionId: string): void;
+  onOpenSession(sessionId: string): void;
+}
+
+/** A press on a point opens its session; a press elsewhere selects the nearest one. */
+export function ProgressChart(props: ProgressChartProps) {
+  const { measure, seriesList, width, selectedDate, onSelectSession, onOpenSession } = props;
+  const palette = usePalette();
+  const scales = useMemo(
+    () => createChartScales(seriesList, { ...PLOT_BOUNDS, w: width - PLOT_BOUNDS.x }),
+    [seriesList, width],
+  );
+  // In a browser, only the event of `onPressIn` has a location.
+  const pressPoint = useRef<Point>({ x: 0, y: 0 });
+
+  function handlePress() {
+    const { sessionId, distance } = findNearestSession(seriesList, scales, pressPoint.current);
+    onSelectSession(sessionId);
+    if (distance <= SIZES.touchTarget / 2) onOpenSession(sessionId);
+  }
+
+  return (
+    <Pressable
+      role="img"
+      aria-label={`Chart of ${measure.name}`}
+      tabIndex={-1}
+      onPressIn={({ nativeEvent }) => {
+        pressPoint.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+      }}
+      onPress={handlePress}
+      style={{ height: CHART_HEIGHT, overflow: "hidden", pointerEvents: "box-only" }}
+    >
+      <View
+        style={{
+          position: "absolute",
+          left: scales.getX(selectedDate) - CURSOR_WIDTH / 2,
+          top: PLOT_BOUNDS.y,
+          width: CURSOR_WIDTH,
+          height: PLOT_BOUNDS.h,
+          backgroundColor: palette.primary,
+          opacity: 0.12,
+        }}
+      />
+      <Plot measure={measure} seriesList={seriesList} scales={scales} />
+    </Pressable>
+  );
+}
