@@ -1,7 +1,7 @@
 import type { PhotoView, Side } from "../../model/primitives";
 import type { Step } from "../../model/step";
 import { prefixSide } from "../format";
-import { roundTo } from "../geometry";
+import { roundTo, wrapDegrees } from "../geometry";
 import { type Motion, MOTIONS, type Movement } from "../measures/motions";
 import type { Bands, Measure, PhotoSlot, Range } from "../types";
 
@@ -30,7 +30,6 @@ function createScale(referenceDeg: number): Range {
 
 function defineMovementMeasure(motion: Motion, movement: Movement, side?: Side): Measure {
   const geometry = motion.defineGeometry(side ?? SPINE_VIEW_SIDE);
-  const sign = movement === motion.positive ? 1 : -1;
   const { key, name, referenceDeg } = movement;
   return {
     ...geometry,
@@ -38,7 +37,10 @@ function defineMovementMeasure(motion: Motion, movement: Movement, side?: Side):
     name,
     side,
     unit: "deg",
-    compute: (getPoint) => sign * geometry.compute(getPoint),
+    compute:
+      movement === motion.positive
+        ? geometry.compute
+        : (getPoint) => wrapDegrees(-geometry.compute(getPoint)),
     bands: createBands(referenceDeg),
     scale: createScale(referenceDeg),
     changeThreshold: 10,

@@ -72,13 +72,11 @@ const SIDE_GROUPS = [
 
 // The order is that of a subject who makes a quarter turn between photos.
 export const VIEW_ANALYSIS_SLOTS = [
-  defineSlot("front", [
-    HEAD_TILT_FRONT,
-    SHOULDER_LEVEL,
-    TRUNK_LEAN_FRONT,
-    PELVIS_LEVEL_FRONT,
-    ...KNEE_ALIGNMENTS,
-  ]),
+  defineSlot(
+    "front",
+    [HEAD_TILT_FRONT, SHOULDER_LEVEL, TRUNK_LEAN_FRONT, PELVIS_LEVEL_FRONT, ...KNEE_ALIGNMENTS],
+    [{ name: "Pelvis and trunk", landmarks: ["sternal_notch", ...toPairKeys("asis")] }],
+  ),
   defineSlot("right", SIDE_MEASURES, SIDE_GROUPS),
   defineSlot(
     "back",
