@@ -1,16 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import BookOpen from "lucide-react-native/icons/book-open";
 import Check from "lucide-react-native/icons/check";
 import Layers from "lucide-react-native/icons/layers";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
 import { Chip, ChipGroup } from "../../../components/chips";
+import { Silhouette } from "../../../components/figure/silhouette";
+import { IconButton } from "../../../components/icon-button";
 import { Column, LAYOUT } from "../../../components/layout";
 import { Notice } from "../../../components/notice";
 import { Screen } from "../../../components/screen";
 import { StoredImage } from "../../../components/stored-image";
 import { Text } from "../../../components/text";
 import type { ViewfinderHandle } from "../../../core/device/camera/types";
-import { listSlots } from "../../../core/measure/slots";
+import { listSlots, listSlotStickers } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import { findSlotPhoto, type Session } from "../../../core/model/session";
 import type { Subject } from "../../../core/model/subject";
@@ -93,6 +97,7 @@ export function PhotoCapture({
   slot,
   subject,
 }: SlotProps & { readonly subject: Subject }) {
+  const navigation = useNavigation();
   const { device, poseDetector } = useServices();
   const { continueSession } = useSessionFlow();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
@@ -134,10 +139,23 @@ export function PhotoCapture({
     return isCameraReady ? "ready" : "unavailable";
   }
 
+  const usesStickers = (session.chosenMode ?? session.mode) === "green";
+  const guideButton = (
+    <IconButton
+      icon={BookOpen}
+      label="Guide"
+      onPress={() => navigation.navigate("Guide", usesStickers ? { topic: "stickers" } : {})}
+    />
+  );
   const slotIds = listSlots(session.steps).map(({ id }) => id);
   const position = `Photo ${slotIds.indexOf(slot.id) + 1} of ${slotIds.length}`;
   return (
-    <Screen title={slot.title} subtitle={`${position} · ${subject.name}`} scrollable={false}>
+    <Screen
+      title={slot.title}
+      subtitle={`${position} · ${subject.name}`}
+      headerActions={guideButton}
+      scrollable={false}
+    >
       <Column fill gap="md" style={styles.content}>
         <SlotSwitcher session={session} slot={slot} />
         <CameraFrame
@@ -147,6 +165,11 @@ export function PhotoCapture({
           onReadyChange={setIsCameraReady}
         >
           <PreviousPhotoOverlay session={session} slot={slot} />
+          <Silhouette
+            slot={slot}
+            cameraEnd={cameraEnd}
+            stickerKeys={usesStickers ? listSlotStickers(slot) : undefined}
+          />
           <LevelIndicator tiltStore={tiltStore} />
         </CameraFrame>
         {intake.errorMessage ? (
