@@ -17,11 +17,17 @@ function mergeObjects(base: JsonObject, local: JsonObject, remote: JsonObject): 
   );
 }
 
+function mergeItem(base?: JsonObject, local?: JsonObject, remote?: JsonObject) {
+  // Local edits refer to the pixels of a file, so they lapse once that file is replaced or deleted.
+  const isFileGone = base?.uri !== undefined && base.uri !== remote?.uri && base.uri === local?.uri;
+  return isFileGone ? remote : mergeChanges(base, local, remote);
+}
+
 function mergeKeyedArrays(base: JsonObject[], local: JsonObject[], remote: JsonObject[]) {
   const findItem = (items: JsonObject[], id: unknown) =>
     items.find((item) => getItemId(item) === id);
   return [...new Set([...local, ...remote].map(getItemId))]
-    .map((id) => mergeChanges(findItem(base, id), findItem(local, id), findItem(remote, id)))
+    .map((id) => mergeItem(findItem(base, id), findItem(local, id), findItem(remote, id)))
     .filter((item) => item !== undefined);
 }
 

@@ -10,12 +10,14 @@ const TOMBSTONE = "";
 /** Collects writes that are committed together. Reads see the transaction's own writes. */
 export class Transaction extends RecordReader {
   private readonly pendingTexts = new Map<string, string>();
+  private readonly reservedPaths: Set<string>;
 
   constructor(
     store: KeyValueStore,
     private readonly journal: Journal,
   ) {
     super(store);
+    this.reservedPaths = new Set(journal.reservedPaths);
   }
 
   protected override async readTexts(keys: string[]) {
@@ -48,18 +50,21 @@ export class Transaction extends RecordReader {
   /** Marks `paths` for deletion at the next launch, unless a record references them by then. */
   reserveFiles(paths: readonly string[]): void {
     const { journal } = this;
-    journal.reservedPaths = [...journal.reservedPaths, ...paths];
+    for (const path of paths) this.reservedPaths.add(path);
     // An overdue cleanup of a parent directory must not take the new files with it.
     journal.obsoletePaths = journal.obsoletePaths.filter(
       (obsoletePath) => !paths.some((path) => `${path}/`.startsWith(`${obsoletePath}/`)),
     );
   }
 
+  isReserved(path: string): boolean {
+    return this.reservedPaths.has(path);
+  }
+
   /** Declares that a record which referenced `oldPaths` now references `newPaths`. */
   replaceFiles(oldPaths: readonly string[], newPaths: readonly string[]): void {
-    const { journal } = this;
-    journal.reservedPaths = journal.reservedPaths.filter((path) => !newPaths.includes(path));
-    journal.obsoletePaths.push(...oldPaths.filter((path) => !newPaths.includes(path)));
+    for (const path of newPaths) this.reservedPaths.delete(path);
+    this.journal.obsoletePaths.push(...oldPaths.filter((path) => !newPaths.includes(path)));
   }
 
   /** Deletes `directory` after the commit, along with every export and cached frame. */
@@ -70,6 +75,7 @@ export class Transaction extends RecordReader {
 
   async commit(): Promise<void> {
     const { journal, pendingTexts } = this;
+    journal.reservedPaths = [...this.reservedPaths];
     const candidateKeys = new Set([...journal.obsoleteKeys, ...pendingTexts.keys()]);
     journal.obsoleteKeys = [...candidateKeys].filter(
       (key) => key !== JOURNAL_KEY && (pendingTexts.get(key) ?? TOMBSTONE) === TOMBSTONE,

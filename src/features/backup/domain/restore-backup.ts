@@ -106,19 +106,24 @@ async function writeNewerRecords<T extends { id: string; updatedAt: string }>(
   }
 }
 
-/** Moves the new files out of the extracted backup, and returns the paths that are then present. */
+/** Moves the new files out of the extracted backup, except for those that already exist. */
 async function restoreFiles(
   { device, storage }: StorageServices,
   backup: OpenBackup,
   onProgress?: (progress: number) => void,
-): Promise<Set<string>> {
+) {
   const { files, cache, pictures } = device;
   const { sessions, newPaths } = await planRestore(storage.database, backup);
 
-  // The originals of a quarantined session are still there, and must not be overwritten.
   const missingPaths: string[] = [];
-  for (const path of newPaths) if (!(await files.exists(path))) missingPaths.push(path);
-  await storage.database.transact((transaction) => transaction.reserveFiles(missingPaths));
+  await storage.database.transact(async (transaction) => {
+    for (const path of newPaths) {
+      // A reserved file is left from a failed restore. Any other is a quarantined session's original.
+      if (transaction.isReserved(path)) await files.remove(path);
+      if (!(await files.exists(path))) missingPaths.push(path);
+    }
+    transaction.reserveFiles(missingPaths);
+  });
 
   const photoPathsByThumbnail = new Map(
     sessions.flatMap(({ photos }) => photos.map((photo) => [photo.thumbnailUri, photo.uri])),
@@ -134,7 +139,7 @@ async function restoreFiles(
     await cache.remove(stagedPath);
     onProgress?.((index + 1) / missingPaths.length);
   }
-  return new Set(newPaths);
+  return { presentPaths: new Set(newPaths), restoredPaths: new Set(missingPaths) };
 }
 
 /**
@@ -146,13 +151,19 @@ export async function restoreBackup(
   backup: OpenBackup,
   onProgress?: (progress: number) => void,
 ): Promise<number> {
-  const presentPaths = await restoreFiles(services, backup, onProgress);
+  const { presentPaths, restoredPaths } = await restoreFiles(services, backup, onProgress);
 
   return services.storage.database.transact(async (transaction) => {
     const { subjectPlans, branding, sessions, newPaths } = await planRestore(transaction, backup);
     if (!newPaths.every((path) => presentPaths.has(path))) {
       throw new UserFacingError("Your data changed during the restore. Start it again.");
     }
+    for (const photo of sessions.flatMap(({ photos }) => photos)) {
+      const isKeptOriginal =
+        photo.uri && presentPaths.has(photo.uri) && !restoredPaths.has(photo.uri);
+      if (isKeptOriginal) photo.maskFixed = false;
+    }
+
     const index = new Map((await readSubjectIndex(transaction)).map((entry) => [entry.id, entry]));
     for (const plan of subjectPlans)
       index.set(plan.subject.id, await writeSubjectPlan(transaction, plan));
