@@ -1,8 +1,8 @@
+import { openPixels } from "../../src/core/device/pictures/skia-images.native";
 import type { PoseDetector } from "../../src/core/vision/pose-detector";
+import { createPipeline } from "./pipeline";
+import { loadTfliteRunner } from "./tflite-runner.native";
 
 export function createPoseDetector(): PoseDetector {
-  return {
-    prepare: async () => {},
-    detect: async () => ({ landmarks: [], confidence: 0, faceRects: [] }),
-  };
+  return createPipeline({ loadRunner: loadTfliteRunner, openPixels });
 }

@@ -1,0 +1,153 @@
+import { getDistance, getMidpoint } from "../../src/core/measure/geometry";
+import type { Point } from "../../src/core/model/primitives";
+import type { PixelSource } from "../../src/core/vision/pixels";
+import type {
+  BodyMask,
+  Crop,
+  Joint,
+  JointKey,
+  PairedJoint,
+} from "../../src/core/vision/pose-detector";
+import { createBodyCrop, toImagePoint } from "./crop";
+import { mirrorTensor, readTensor, type TensorFormat } from "./input-tensor";
+import { type ModelRunner, sigmoid } from "./model-runner";
+
+export interface Pose {
+  readonly landmarks: readonly Joint[];
+  readonly confidence: number;
+  readonly bodyMask: BodyMask;
+  readonly nextCrop: Crop;
+}
+
+export const LANDMARK_FORMAT: TensorFormat = { resolution: 256, minValue: 0 };
+
+const JOINT_INDICES: Readonly<Record<PairedJoint, readonly [left: number, right: number]>> = {
+  eye: [2, 5],
+  eye_outer: [3, 6],
+  ear: [7, 8],
+  mouth: [9, 10],
+  shoulder: [11, 12],
+  elbow: [13, 14],
+  wrist: [15, 16],
+  hip: [23, 24],
+  knee: [25, 26],
+  ankle: [27, 28],
+  heel: [29, 30],
+  toe: [31, 32],
+};
+const NOSE_INDEX = 0;
+const HIP_CENTER_INDEX = 33;
+const EXTENT_INDEX = 34;
+
+/** x, y, depth, visibility logit, presence logit. */
+const VALUES_PER_POINT = 5;
+const POINT_COUNT = 39;
+const HEATMAP_RESOLUTION = 64;
+const HEATMAP_WINDOW_RADIUS = 3;
+const MIN_HEATMAP_PEAK = 0.5;
+
+/** Moves `point`, in shares of the crop, to the centroid of its heat map where that has a peak. */
+function refineOnHeatmap(heatmaps: Float32Array, pointIndex: number, point: Point): Point {
+  const getRange = (share: number) => {
+    const cell = Math.floor(share * HEATMAP_RESOLUTION);
+    const last = Math.min(HEATMAP_RESOLUTION - 1, cell + HEATMAP_WINDOW_RADIUS);
+    return { first: Math.max(0, cell - HEATMAP_WINDOW_RADIUS), last };
+  };
+  const [columns, rows] = [getRange(point.x), getRange(point.y)];
+  let [peak, total, sumX, sumY] = [0, 0, 0, 0];
+  for (let row = rows.first; row <= rows.last; row++) {
+    for (let column = columns.first; column <= columns.last; column++) {
+      const cell = row * HEATMAP_RESOLUTION + column;
+      const weight = sigmoid(heatmaps[cell * POINT_COUNT + pointIndex] as number);
+      peak = Math.max(peak, weight);
+      total += weight;
+      sumX += column * weight;
+      sumY += row * weight;
+    }
+  }
+  if (peak < MIN_HEATMAP_PEAK) return point;
+  return { x: sumX / total / HEATMAP_RESOLUTION, y: sumY / total / HEATMAP_RESOLUTION };
+}
+
+/** With `isMirrored`, the joints are flipped back and change sides; the mask stays as it came. */
+export function decodePose(outputs: Float32Array[], crop: Crop, isMirrored = false): Pose {
+  const [points, presence, logits, heatmaps] = outputs;
+  if (!points || !presence || !logits || !heatmaps) {
+    throw new Error("The landmark model returned fewer than 4 outputs.");
+  }
+  const { resolution } = LANDMARK_FORMAT;
+  const getValue = (index: number, offset: number) =>
+    points[index * VALUES_PER_POINT + offset] as number;
+  const getPoint = (index: number) => {
+    const regressed = { x: getValue(index, 0) / resolution, y: getValue(index, 1) / resolution };
+    const { x, y } = refineOnHeatmap(heatmaps, index, regressed);
+    return toImagePoint(crop, { x: isMirrored ? 1 - x : x, y });
+  };
+  const getJoint = (key: JointKey, index: number): Joint => ({
+    key,
+    ...getPoint(index),
+    depth: (getValue(index, 2) / resolution) * crop.sidePx,
+    visibility: sigmoid(getValue(index, 3)),
+    presence: sigmoid(getValue(index, 4)),
+  });
+  const pairedJoints = (Object.keys(JOINT_INDICES) as PairedJoint[]).flatMap((name) => {
+    const [left, right] = JOINT_INDICES[name];
+    return [
+      getJoint(`${name}_L`, isMirrored ? right : left),
+      getJoint(`${name}_R`, isMirrored ? left : right),
+    ];
+  });
+  return {
+    landmarks: [getJoint("nose", NOSE_INDEX), ...pairedJoints],
+    confidence: presence[0] as number,
+    bodyMask: { crop, resolution, logits },
+    nextCrop: createBodyCrop(getPoint(HIP_CENTER_INDEX), getPoint(EXTENT_INDEX)),
+  };
+}
+
+export async function readPose(runModel: ModelRunner, source: PixelSource, crop: Crop) {
+  return decodePose(await runModel("landmarks", readTensor(source, crop, LANDMARK_FORMAT)), crop);
+}
+
+function averageMasks(direct: BodyMask, mirrored: BodyMask): BodyMask {
+  const { resolution, logits: directLogits } = direct;
+  const mirroredLogits = mirrored.logits;
+  const logits = new Float32Array(directLogits.length);
+  for (let index = 0, rowEnd = resolution - 1; index < logits.length; rowEnd += resolution) {
+    for (let mirroredIndex = rowEnd; index <= rowEnd; index++, mirroredIndex--) {
+      logits[index] =
+        ((directLogits[index] as number) + (mirroredLogits[mirroredIndex] as number)) / 2;
+    }
+  }
+  return { ...direct, logits };
+}
+
+const MAX_DISAGREEMENT_SHARE = 0.05;
+
+/** Averages a pass over `crop` with one over its mirror image, which cancels the model's side bias. */
+export async function readSymmetricPose(
+  runModel: ModelRunner,
+  source: PixelSource,
+  crop: Crop,
+): Promise<Pose> {
+  const tensor = readTensor(source, crop, LANDMARK_FORMAT);
+  const mirroredTensor = mirrorTensor(tensor, LANDMARK_FORMAT);
+  const direct = decodePose(await runModel("landmarks", tensor), crop);
+  const mirrored = decodePose(await runModel("landmarks", mirroredTensor), crop, true);
+  return {
+    landmarks: direct.landmarks.map((joint, index) => {
+      const other = mirrored.landmarks[index] ?? joint;
+      if (getDistance(joint, other) > MAX_DISAGREEMENT_SHARE * crop.sidePx) return joint;
+      return {
+        key: joint.key,
+        ...getMidpoint(joint, other),
+        depth: (joint.depth + other.depth) / 2,
+        visibility: (joint.visibility + other.visibility) / 2,
+        presence: (joint.presence + other.presence) / 2,
+      };
+    }),
+    confidence: (direct.confidence + mirrored.confidence) / 2,
+    bodyMask: averageMasks(direct.bodyMask, mirrored.bodyMask),
+    nextCrop: direct.nextCrop,
+  };
+}

@@ -1,0 +1,10 @@
+/** BlazePose's two stages: `detector` finds people, and `landmarks` reads one person's crop. */
+export type ModelName = "detector" | "landmarks";
+
+/** Runs a model on float32 RGB `input`, which it may consume, and returns its outputs in order. */
+export type ModelRunner = (
+  model: ModelName,
+  input: Float32Array<ArrayBuffer>,
+) => Promise<Float32Array[]>;
+
+export const sigmoid = (logit: number) => 1 / (1 + Math.exp(-logit));
