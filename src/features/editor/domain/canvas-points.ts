@@ -38,6 +38,15 @@ export function createHandle(key: string, label: string, { x, y }: Point): Canva
   return { key, label, x, y, kind: "handle" };
 }
 
+/** The key of a handle combines the id of its rectangle or line with its name within that. */
+export const toHandleKey = (ownerId: string | number, handleName: string) =>
+  `${ownerId}:${handleName}`;
+
+export function parseHandleKey(key: string) {
+  const [ownerId = "", handleName = ""] = key.split(":");
+  return { ownerId, handleName };
+}
+
 export function findNearest<T extends Point>(
   candidates: readonly T[],
   position: Point,

@@ -1,0 +1,43 @@
+import { clamp, roundTo, toDegrees, toRadians } from "../../../core/measure/geometry";
+import type { Photo } from "../../../core/model/photo";
+import type { Point } from "../../../core/model/primitives";
+import { type CanvasPoint, createHandle, type PointMove } from "./canvas-points";
+
+const MAX_ROLL_DEG = 45;
+
+/** The distance of each end handle from the image's edge, as a fraction of its height. */
+const END_INSET = 0.12;
+
+/** The point of the plumb line at the image row `y`. */
+export function getPlumbPointAt(photo: Photo, y: number): Point {
+  const anchor = photo.plumbPoint ?? { x: photo.widthPx / 2, y: photo.heightPx / 2 };
+  return { x: anchor.x + (anchor.y - y) * Math.tan(toRadians(photo.rollDeg)), y };
+}
+
+function getHandlePositions(photo: Photo) {
+  return {
+    top: getPlumbPointAt(photo, photo.heightPx * END_INSET),
+    middle: getPlumbPointAt(photo, photo.heightPx / 2),
+    bottom: getPlumbPointAt(photo, photo.heightPx * (1 - END_INSET)),
+  };
+}
+
+export function listPlumbHandles(photo: Photo): CanvasPoint[] {
+  return Object.entries(getHandlePositions(photo)).map(([key, position]) =>
+    createHandle(key, `Plumb line ${key}`, position),
+  );
+}
+
+/** The middle handle shifts the line; an end turns it about the other end. Mutates a draft. */
+export function movePlumbHandle(photo: Photo, { key, position }: PointMove): void {
+  if (key === "middle") {
+    photo.plumbPoint = position;
+    return;
+  }
+  const { top, bottom } = getHandlePositions(photo);
+  const [end, pivot] = key === "top" ? [top, bottom] : [bottom, top];
+  const rollDeg = toDegrees(Math.atan((position.x - pivot.x) / (pivot.y - end.y)));
+  photo.plumbPoint = pivot;
+  photo.rollDeg = roundTo(clamp(rollDeg, -MAX_ROLL_DEG, MAX_ROLL_DEG), 4);
+  photo.rollSource = "user";
+}

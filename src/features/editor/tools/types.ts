@@ -1,0 +1,27 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ComponentType } from "react";
+import type { Shape } from "../../../core/drawing/shapes";
+import type { Photo } from "../../../core/model/photo";
+import type { CanvasCallbacks } from "../domain/canvas-input";
+import type { CanvasPoint, PointMove } from "../domain/canvas-points";
+import type { Editor } from "../hooks/use-editor";
+
+export interface EditorProps {
+  readonly editor: Editor;
+}
+
+/** What a tool shows on the canvas, and how it responds there. */
+export interface ToolCanvas extends CanvasCallbacks {
+  readonly points: readonly CanvasPoint[];
+  createShapes(unitPx: number): Shape[];
+}
+
+export interface EditorTool {
+  readonly label: string;
+  readonly icon: LucideIcon;
+  readonly Panel: ComponentType<EditorProps>;
+  /** Applies a drag or nudge to a draft of the photo, both to preview it and to store it. */
+  applyMove?(draft: Photo, move: PointMove): void;
+  /** `editor.photo` already includes `drag`. Without `onMove`, a move is stored by `applyMove`. */
+  describeCanvas(editor: Editor, drag: PointMove | undefined): ToolCanvas;
+}
