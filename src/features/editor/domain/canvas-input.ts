@@ -5,7 +5,8 @@ import type { PointMove } from "./canvas-points";
 export interface CanvasCallbacks {
   /** While set, every tap places a new point, even on top of an existing one. */
   onPlace?(position: Point): void;
-  onSelect?(key: string): void;
+  /** `tapPosition` is absent when the keyboard selects. */
+  onSelect?(key: string, tapPosition?: Point): void;
   /** A tap that hits no point, while `onPlace` is not set. */
   onTapBackground?(position: Point): void;
   /** Called once at the end of a drag, and once for each nudge. */

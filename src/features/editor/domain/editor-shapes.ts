@@ -2,9 +2,9 @@ import { createLineShapes } from "../../../core/drawing/measure-shapes";
 import { OVERLAY_COLORS } from "../../../core/drawing/overlay-colors";
 import type { Shape } from "../../../core/drawing/shapes";
 import { rotatePoint } from "../../../core/measure/geometry";
+import { getPlumbPointAt } from "../../../core/measure/plumb-line";
 import type { Marker, Photo } from "../../../core/model/photo";
 import type { Rect } from "../../../core/model/primitives";
-import { getPlumbPointAt } from "./plumb-line";
 
 const RING_GAP = 7;
 const RING_SEGMENT_COUNT = 24;

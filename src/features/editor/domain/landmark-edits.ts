@@ -20,11 +20,16 @@ export function listEstimatedLandmarks(photo: Photo, slot: PhotoSlot): Landmark[
   return listVisibleLandmarks(photo, slot).filter(({ confirmed }) => !confirmed);
 }
 
-/** The markers on which none of `landmarks` lies. */
-export function listUnmatchedMarkers(markers: readonly Marker[], landmarks: readonly Point[]) {
-  return markers.filter((marker) =>
-    landmarks.every((landmark) => getDistance(landmark, getSnapTarget(marker)) > marker.radiusPx),
-  );
+/** The markers on which no confirmed landmark lies. A nudged landmark keeps its marker. */
+export function listUnmatchedMarkers(markers: readonly Marker[], landmarks: readonly Landmark[]) {
+  const isMatch = (marker: Marker, landmark: Landmark) =>
+    landmark.confirmed && getDistance(landmark, getSnapTarget(marker)) <= marker.radiusPx;
+  return markers.filter((marker) => !landmarks.some((landmark) => isMatch(marker, landmark)));
+}
+
+/** True when `position` has been snapped to one of `markers`. */
+export function isOnMarker(markers: readonly Marker[], position: Point): boolean {
+  return markers.some((marker) => getDistance(getSnapTarget(marker), position) === 0);
 }
 
 /** Returns the measuring point of the marker near `position`, or else `position`. */
@@ -39,12 +44,9 @@ export function snapToMarker(markers: readonly Marker[], position: Point, unitPx
 
 /** Places or moves a landmark. A position that the user chose counts as confirmed. */
 export function setLandmark(photo: Photo, key: string, { x, y }: Point): void {
-  const isOnMarker = photo.markers.some(
-    (marker) => getDistance(getSnapTarget(marker), { x, y }) === 0,
-  );
-  const landmark: Landmark = { key, x, y, source: isOnMarker ? "green" : "manual", confirmed: true };
+  const source = isOnMarker(photo.markers, { x, y }) ? "green" : "manual";
   removeLandmark(photo, key);
-  photo.landmarks.push(landmark);
+  photo.landmarks.push({ key, x, y, source, confirmed: true });
 }
 
 export function confirmLandmark(photo: Photo, key: string): void {

@@ -1,10 +1,13 @@
 import { isSideView, toBodyFrame } from "../../../core/measure/body-frame";
+import { toPairKeys } from "../../../core/measure/landmark-catalog";
 import {
   createPointLookup,
+  findLandmark,
   getOppositeSide,
   parseLandmarkKey,
   toSideKey,
 } from "../../../core/measure/landmarks";
+import { listSlotLandmarks } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
 import { listVisibleLandmarks } from "./landmark-edits";
@@ -27,7 +30,7 @@ function getBodyOffset(photo: Photo, fromKey: string, toKey: string): number {
 }
 
 /** The keys, without their side suffix, of every left or right landmark of `photo`. */
-export function listSidedBaseKeys({ landmarks }: Pick<Photo, "landmarks">): string[] {
+function listSidedBaseKeys({ landmarks }: Pick<Photo, "landmarks">): string[] {
   const sidedKeys = landmarks.map(({ key }) => parseLandmarkKey(key)).filter(({ side }) => side);
   return [...new Set(sidedKeys.map(({ baseKey }) => baseKey))];
 }
@@ -56,8 +59,31 @@ export function isFacingReversed(photo: Photo, slot: PhotoSlot): boolean {
 export function swapSides(photo: Photo, baseKeys: readonly string[]): void {
   for (const landmark of photo.landmarks) {
     const { baseKey, side } = parseLandmarkKey(landmark.key);
-    if (side && baseKeys.includes(baseKey)) landmark.key = toSideKey(baseKey, getOppositeSide(side));
+    if (side && baseKeys.includes(baseKey))
+      landmark.key = toSideKey(baseKey, getOppositeSide(side));
   }
+}
+
+/**
+ * Relabels the landmarks of a photo whose apparent left turns out to be the subject's right. Pairs
+ * that were already reversed keep their keys, and so does the one limb that `slot` measures.
+ */
+export function reverseSides(photo: Photo, slot: PhotoSlot): void {
+  const swappedBaseKeys = listSwappedPairs(photo, slot);
+  const slotKeys = listSlotLandmarks(slot);
+  const isSingleLimb = (baseKey: string) =>
+    toPairKeys(baseKey).filter((key) => slotKeys.includes(key)).length === 1 &&
+    !toPairKeys(baseKey).every((key) => findLandmark(photo.landmarks, key));
+  swapSides(
+    photo,
+    listSidedBaseKeys(photo).filter((key) => !swappedBaseKeys.includes(key) && !isSingleLimb(key)),
+  );
+}
+
+/** Moves a bend view's camera to the other end and relabels its landmarks to match. */
+export function switchCameraEnd(photo: Photo, slot: PhotoSlot): void {
+  reverseSides(photo, slot);
+  photo.cameraEnd = photo.cameraEnd === "head" ? "behind" : "head";
 }
 
 /** Names what lies towards the left and the right edge of the photo. */

@@ -1,11 +1,9 @@
 import { containsPoint } from "../../../core/measure/geometry";
-import { findLandmark } from "../../../core/measure/landmarks";
-import { toPairKeys } from "../../../core/measure/landmark-catalog";
 import { decideMasks } from "../../../core/measure/masks";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
 import type { Point, Rect } from "../../../core/model/primitives";
-import { listSidedBaseKeys, listSwappedPairs, swapSides } from "./orientation";
+import { reverseSides } from "./orientation";
 
 // These functions mutate an immer draft that still has the size of the old file.
 
@@ -45,18 +43,9 @@ export function cropGeometry(photo: Photo, crop: Rect): void {
   mapGeometry(photo, ({ x, y }) => ({ x: x - crop.x, y: y - crop.y }));
 }
 
-/**
- * Mirrors all geometry. What looked like the subject's left was their right, so the landmarks
- * change sides too, except pairs that were already reversed and the one limb that `slot` measures.
- */
+/** Mirrors all geometry, the roll and the landmarks' sides. */
 export function flipGeometry(photo: Photo, slot: PhotoSlot): void {
-  const swappedBaseKeys = listSwappedPairs(photo, slot);
-  const isSingleLimb = (baseKey: string) =>
-    slot.side !== undefined && !toPairKeys(baseKey).every((key) => findLandmark(photo.landmarks, key));
-  swapSides(
-    photo,
-    listSidedBaseKeys(photo).filter((key) => !swappedBaseKeys.includes(key) && !isSingleLimb(key)),
-  );
+  reverseSides(photo, slot);
   mapGeometry(photo, ({ x, y }) => ({ x: photo.widthPx - x, y }));
   photo.rollDeg = 0 - photo.rollDeg;
 }

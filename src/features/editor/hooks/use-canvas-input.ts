@@ -56,7 +56,7 @@ export function useCanvasInput(
       return point && { key: point.key, ...toCanvasPoint(point, viewport) };
     },
     onTap(position, targetKey) {
-      if (!onPlace && targetKey) props.onSelect?.(targetKey);
+      if (!onPlace && targetKey) props.onSelect?.(targetKey, resolvePosition(position));
       else if (isOnImage(position)) (onPlace ?? props.onTapBackground)?.(resolvePosition(position));
     },
     onDrag(canvasDrag) {

@@ -10,9 +10,20 @@ export interface EditorProps {
   readonly editor: Editor;
 }
 
+/** A value that updates during a drag. */
+export interface Readout {
+  readonly name: string;
+  readonly value: string;
+  /** Its direction and flag, in words. */
+  readonly detail?: string;
+  /** The canvas points on which it depends. Absent when it depends on all of them. */
+  readonly pointKeys?: readonly string[];
+}
+
 /** What a tool shows on the canvas, and how it responds there. */
 export interface ToolCanvas extends CanvasCallbacks {
   readonly points: readonly CanvasPoint[];
+  readonly readouts: readonly Readout[];
   createShapes(unitPx: number): Shape[];
 }
 

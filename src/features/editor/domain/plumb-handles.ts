@@ -1,18 +1,12 @@
-import { clamp, roundTo, toDegrees, toRadians } from "../../../core/measure/geometry";
+import { clamp, roundTo, toDegrees } from "../../../core/measure/geometry";
+import { getPlumbPointAt } from "../../../core/measure/plumb-line";
 import type { Photo } from "../../../core/model/photo";
-import type { Point } from "../../../core/model/primitives";
 import { type CanvasPoint, createHandle, type PointMove } from "./canvas-points";
 
 const MAX_ROLL_DEG = 45;
 
 /** The distance of each end handle from the image's edge, as a fraction of its height. */
 const END_INSET = 0.12;
-
-/** The point of the plumb line at the image row `y`. */
-export function getPlumbPointAt(photo: Photo, y: number): Point {
-  const anchor = photo.plumbPoint ?? { x: photo.widthPx / 2, y: photo.heightPx / 2 };
-  return { x: anchor.x + (anchor.y - y) * Math.tan(toRadians(photo.rollDeg)), y };
-}
 
 function getHandlePositions(photo: Photo) {
   return {

@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { getLandmarkName } from "../../../core/measure/landmarks";
+import { listMissingLandmarks } from "../../../core/measure/slots";
+import { getNextRoute } from "../../sessions/domain/session-tasks";
+import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
+import { listEstimatedLandmarks } from "../domain/landmark-edits";
+import { isFacingReversed, listSwappedPairs } from "../domain/orientation";
+import { getPointPrompt, type PointPrompt } from "../domain/point-prompt";
+import { confirmPoint, endReview, removePoint, requestPoints } from "../tools/point-actions";
+import type { EditorProps } from "../tools/types";
+import { ActionBar, BarButton } from "./action-bar";
+import { ReversedFacingBar, SwappedSidesBar } from "./orientation-bars";
+
+function ReviewBar({ editor, prompt }: EditorProps & { readonly prompt: PointPrompt }) {
+  const { action, key } = prompt;
+  const hasEstimates = listEstimatedLandmarks(editor.photo, editor.slot).length > 0;
+  const status =
+    action === "check"
+      ? "If it is off, drag it or tap the right place."
+      : "Zoom in for finer nudges.";
+  return (
+    <ActionBar status={status}>
+      <BarButton
+        label="Remove"
+        accessibleName="Remove point"
+        onPress={() => removePoint(editor, key)}
+      />
+      {hasEstimates && <BarButton label="Later" onPress={() => endReview(editor)} />}
+      <BarButton variant="primary" label="Looks right" onPress={() => confirmPoint(editor, key)} />
+    </ActionBar>
+  );
+}
+
+function FlowBar({ editor, isPlacing }: EditorProps & { readonly isPlacing: boolean }) {
+  const { session, photo, slot } = editor;
+  const { continueSession, showResults } = useSessionFlow();
+  const missingNames = listMissingLandmarks(slot, photo.landmarks).map(getLandmarkName);
+  const isComplete = missingNames.length === 0;
+  const hasNextTask = getNextRoute(session, slot.id).name !== "Results";
+  return (
+    <ActionBar
+      status={isComplete ? "No required point is missing." : `Missing: ${missingNames.join(", ")}`}
+    >
+      {isComplete && isPlacing && (
+        <BarButton
+          label="Skip"
+          accessibleName="Skip optional points"
+          onPress={() => requestPoints(editor, [])}
+        />
+      )}
+      <BarButton
+        variant={hasNextTask ? "secondary" : "primary"}
+        label="Results"
+        disabled={!isComplete}
+        onPress={() => showResults(session.id)}
+      />
+      {hasNextTask && (
+        <BarButton
+          variant={isComplete ? "primary" : "secondary"}
+          label={isComplete ? "Next" : "Mark later"}
+          onPress={() => continueSession(session.id, slot.id)}
+        />
+      )}
+    </ActionBar>
+  );
+}
+
+/** The bottom bar. A suspected left-right mix-up replaces the way onward until it is settled. */
+export function EditorActions({ editor }: EditorProps) {
+  const { photo, slot, state } = editor;
+  const [keptBaseKeys, setKeptBaseKeys] = useState<readonly string[]>([]);
+  const [isFacingKept, setIsFacingKept] = useState(false);
+
+  const swappedBaseKeys = listSwappedPairs(photo, slot).filter(
+    (key) => !keptBaseKeys.includes(key),
+  );
+  if (swappedBaseKeys.length > 0) {
+    const keepSides = () => setKeptBaseKeys([...keptBaseKeys, ...swappedBaseKeys]);
+    return <SwappedSidesBar editor={editor} baseKeys={swappedBaseKeys} onDismiss={keepSides} />;
+  }
+  if (!isFacingKept && isFacingReversed(photo, slot)) {
+    return <ReversedFacingBar editor={editor} onDismiss={() => setIsFacingKept(true)} />;
+  }
+  const prompt = state.toolId === "points" ? getPointPrompt(photo, slot, state) : undefined;
+  if (prompt && prompt.action !== "place") return <ReviewBar editor={editor} prompt={prompt} />;
+  return <FlowBar editor={editor} isPlacing={prompt !== undefined} />;
+}
