@@ -1,15 +1,43 @@
 import { HORIZONTAL_REFERENCE, PLUMB_REFERENCE, type SurveyAngle } from "../../model/survey";
 import { computeAngle, computeLean } from "../formulas";
+import { roundTo } from "../geometry";
 import { getLandmarkName } from "../landmarks";
 import type { Formula, Measure } from "../types";
 
 /** A value further than this outside the user's normal range is marked. */
-const MILD_MARGIN_DEG = 10;
+export const MILD_MARGIN_DEG = 10;
+
+/** Derived limits are rounded, since 10.3 - 10 exceeds 0.3 in floating point. */
+const LIMIT_DECIMALS = 2;
 
 /** The same threshold as range of motion, since the landmarks are arbitrary. */
 const CHANGE_THRESHOLD_DEG = 10;
 
-type AngleGeometry = Pick<Measure, "landmarks" | "compute" | "scale" | "overlay" | "description">;
+const METRIC_KEY_PREFIX = "angle_";
+
+export const REFERENCE_NAMES: Readonly<Record<string, string>> = {
+  [HORIZONTAL_REFERENCE]: "Horizontal",
+  [PLUMB_REFERENCE]: "Plumb line",
+};
+
+export function isReferenceKey(key: string): boolean {
+  return key === HORIZONTAL_REFERENCE || key === PLUMB_REFERENCE;
+}
+
+/** A reference line has no direction, so an angle against it is the acute one. */
+export function getMaxAngleDeg({ p2 }: Pick<SurveyAngle, "p2">): number {
+  return isReferenceKey(p2) ? 90 : 180;
+}
+
+export function getAngleMetricKey({ id }: Pick<SurveyAngle, "id">): string {
+  return METRIC_KEY_PREFIX + id;
+}
+
+export function isAngleMetricKey(metricKey: string): boolean {
+  return metricKey.startsWith(METRIC_KEY_PREFIX);
+}
+
+type AngleGeometry = Pick<Measure, "landmarks" | "compute" | "overlay" | "description">;
 
 function defineReferenceAngle({ p1, vertex, p2 }: SurveyAngle): AngleGeometry {
   const reference = p2 === PLUMB_REFERENCE ? "vertical" : "horizontal";
@@ -21,7 +49,6 @@ function defineReferenceAngle({ p1, vertex, p2 }: SurveyAngle): AngleGeometry {
       reference === "horizontal"
         ? computeFromHorizontal
         : (getPoint) => 90 - computeFromHorizontal(getPoint),
-    scale: [0, 90],
     overlay: { path: [vertex, p1], reference },
     description: `The angle between the ${reference} and the line from ${getLandmarkName(vertex)} to ${getLandmarkName(p1)}.`,
   };
@@ -31,7 +58,6 @@ function defineThreePointAngle({ p1, vertex, p2 }: SurveyAngle): AngleGeometry {
   return {
     landmarks: [p1, vertex, p2],
     compute: (getPoint) => computeAngle(getPoint(p1), getPoint(vertex), getPoint(p2)),
-    scale: [0, 180],
     overlay: { path: [p1, vertex, p2] },
     description: `The angle at ${getLandmarkName(vertex)} between ${getLandmarkName(p1)} and ${getLandmarkName(p2)}.`,
   };
@@ -39,18 +65,21 @@ function defineThreePointAngle({ p1, vertex, p2 }: SurveyAngle): AngleGeometry {
 
 /** Converts a user-defined angle into a measure for the engine. */
 export function defineSurveyMeasure(angle: SurveyAngle): Measure {
-  const { id, label, p2, normalRange } = angle;
-  const usesReference = p2 === HORIZONTAL_REFERENCE || p2 === PLUMB_REFERENCE;
+  const { label, p2, normalRange } = angle;
   return {
-    ...(usesReference ? defineReferenceAngle(angle) : defineThreePointAngle(angle)),
-    key: `angle_${id}`,
+    ...(isReferenceKey(p2) ? defineReferenceAngle(angle) : defineThreePointAngle(angle)),
+    key: getAngleMetricKey(angle),
     name: label,
     unit: "deg",
+    scale: [0, getMaxAngleDeg(angle)],
     changeThreshold: CHANGE_THRESHOLD_DEG,
     optimum: normalRange && (normalRange.min + normalRange.max) / 2,
     bands: normalRange && {
       normal: [normalRange.min, normalRange.max],
-      mild: [normalRange.min - MILD_MARGIN_DEG, normalRange.max + MILD_MARGIN_DEG],
+      mild: [
+        roundTo(normalRange.min - MILD_MARGIN_DEG, LIMIT_DECIMALS),
+        roundTo(normalRange.max + MILD_MARGIN_DEG, LIMIT_DECIMALS),
+      ],
       basis: "mixed",
     },
     findings: {
