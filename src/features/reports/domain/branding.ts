@@ -1,6 +1,7 @@
 import { imageDimensionsFromData } from "image-dimensions";
 import type { FileStore } from "../../../core/device/files/types";
 import type { Settings } from "../../../core/model/settings";
+import { UserFacingError } from "../../../core/text/user-facing-error";
 import { type EmbeddedPicture, toDataUri } from "./embedded-picture";
 
 export interface Branding {
@@ -13,6 +14,9 @@ export interface Branding {
 export const NO_BRANDING: Branding = { contactText: "" };
 
 export const MAX_CONTACT_LENGTH = 300;
+
+export const UNREADABLE_BRANDING_MESSAGE =
+  "Your logo or banner cannot be read. Choose it again under Report branding.";
 
 async function readPicture(files: FileStore, path?: string): Promise<EmbeddedPicture | undefined> {
   if (!path) return undefined;
@@ -30,6 +34,8 @@ export async function readBranding(
   const [logo, banner] = await Promise.all([
     readPicture(files, logoUri),
     readPicture(files, bannerUri),
-  ]);
+  ]).catch((cause: unknown) => {
+    throw new UserFacingError(UNREADABLE_BRANDING_MESSAGE, { cause });
+  });
   return { logo, banner, contactText };
 }

@@ -1,0 +1,36 @@
+import moment from "moment";
+import type { Session } from "../../../core/model/session";
+import type { Subject } from "../../../core/model/subject";
+import { createReport } from "../../results/domain/report";
+import { hasPhoto } from "../../results/domain/report-view";
+import type { ExportContext } from "../domain/export-context";
+import type { ExportDocument } from "../domain/page-layout";
+import { listViewBlocks } from "./view-blocks";
+
+/** Leaves room for the date and the view within the limit of `createExportPath`. */
+const MAX_FILE_TITLE_NAME_LENGTH = 22;
+
+export function createFileTitle(session: Session, subject: Subject, contentName: string): string {
+  const name = [...subject.name].slice(0, MAX_FILE_TITLE_NAME_LENGTH).join("");
+  return `${name} ${moment(session.date).format(moment.HTML5_FMT.DATE)} ${contentName}`;
+}
+
+/** Builds the content of one JPEG for each photo of `session`. */
+export async function buildViewDocuments(
+  context: ExportContext,
+  session: Session,
+  subject: Subject,
+): Promise<ExportDocument[]> {
+  const report = createReport(session, context.units);
+  const documents: ExportDocument[] = [];
+  // One photo at a time, because a decoded photo takes up to 50 MB.
+  for (const view of report.views.filter(hasPhoto)) {
+    documents.push({
+      fileTitle: createFileTitle(session, subject, view.slot.title),
+      title: subject.name,
+      subtitle: report.caption,
+      blocks: await listViewBlocks(context, session.id, view),
+    });
+  }
+  return documents;
+}
