@@ -1,0 +1,77 @@
+import type { Point } from "../../model/primitives";
+
+// Every cost is a negative log-likelihood.
+
+/** A match counts only if each assignment without it costs this much more: odds of about 7 to 1. */
+const MIN_COST_MARGIN = 2;
+
+const BEAM_WIDTH = 200;
+
+/** The position at which a landmark's marker is predicted. */
+export interface Target extends Point {
+  readonly key: string;
+  /** The cost of leaving this target without a marker. */
+  readonly missCost: number;
+}
+
+export interface Observation extends Point {
+  /** The cost of taking this blob for a marker at all. */
+  readonly appearanceCost: number;
+}
+
+export interface Assignment {
+  readonly cost: number;
+  /** For each target, the index of its observation. */
+  readonly indices: readonly (number | undefined)[];
+}
+
+/** `sigmaPx` is the standard deviation of a marker's position around its target. */
+export function getMatchCost(target: Point, observation: Observation, sigmaPx: number): number {
+  const dx = observation.x - target.x;
+  const dy = observation.y - target.y;
+  return (dx * dx + dy * dy) / (2 * sigmaPx * sigmaPx) + observation.appearanceCost;
+}
+
+export const compareCosts = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
+
+/** Lists the cheapest one-to-one assignments of `observations` to `targets`, by beam search. */
+export function listAssignments(
+  targets: readonly Target[],
+  observations: readonly Observation[],
+  sigmaPx: number,
+): Assignment[] {
+  let beam: Assignment[] = [{ cost: 0, indices: [] }];
+  for (const target of targets) {
+    const matches = observations
+      .map((observation, index) => ({ index, cost: getMatchCost(target, observation, sigmaPx) }))
+      .filter(({ cost }) => cost < target.missCost);
+    beam = beam
+      .flatMap(({ cost, indices }) => [
+        ...matches
+          .filter(({ index }) => !indices.includes(index))
+          .map((match) => ({ cost: cost + match.cost, indices: [...indices, match.index] })),
+        { cost: cost + target.missCost, indices: [...indices, undefined] },
+      ])
+      .sort(compareCosts)
+      .slice(0, BEAM_WIDTH);
+  }
+  return beam;
+}
+
+/** Maps target keys to observation indices, for the matches that no close rival contradicts. */
+export function selectCertainMatches(
+  targets: readonly Pick<Target, "key">[],
+  assignments: readonly Assignment[],
+): Map<string, number> {
+  const [best, ...others] = [...assignments].sort(compareCosts);
+  const matches = new Map<string, number>();
+  if (!best) return matches;
+  const rivals = others.filter(({ cost }) => cost < best.cost + MIN_COST_MARGIN);
+  targets.forEach(({ key }, targetIndex) => {
+    const index = best.indices[targetIndex];
+    if (index !== undefined && rivals.every(({ indices }) => indices[targetIndex] === index)) {
+      matches.set(key, index);
+    }
+  });
+  return matches;
+}
