@@ -8,24 +8,22 @@ import { LAYOUT, Row } from "../../../components/layout";
 import { Pill } from "../../../components/pill";
 import { Text } from "../../../components/text";
 import { SPACING } from "../../../theme/tokens";
-import { describeBaseline, formatVerdict } from "../domain/change-text";
+import { describeBaseline, formatVerdict, VERDICT_TONES } from "../domain/change-text";
 import type { Change } from "../domain/changes";
 
 // No arrows for improved and worse: a falling value is often the improvement.
-const VERDICT_STYLES = {
-  improved: { tone: "normal", icon: ThumbsUp },
-  worse: { tone: "mild", icon: ThumbsDown },
-  within_error: { tone: "primary", icon: EqualApproximately },
-  changed: { tone: "primary", icon: ArrowLeftRight },
-  incomparable: { tone: "primary", icon: CircleSlash },
-} as const;
+const VERDICT_ICONS = {
+  improved: ThumbsUp,
+  worse: ThumbsDown,
+  within_error: EqualApproximately,
+  changed: ArrowLeftRight,
+  incomparable: CircleSlash,
+};
 
 /** A verdict as colour, icon and word. */
 export function VerdictPill({ change }: { readonly change: Change }) {
-  const { tone, icon } = VERDICT_STYLES[change.verdict];
-  return (
-    <Pill label={formatVerdict(change)} tone={tone} icon={change.estimated ? CircleDashed : icon} />
-  );
+  const icon = change.estimated ? CircleDashed : VERDICT_ICONS[change.verdict];
+  return <Pill label={formatVerdict(change)} tone={VERDICT_TONES[change.verdict]} icon={icon} />;
 }
 
 /** A verdict beside the earlier value and its date. Without a change, nothing is rendered. */

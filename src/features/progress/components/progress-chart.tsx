@@ -1,6 +1,6 @@
 import { memo, useMemo, useRef } from "react";
 import { Pressable, View } from "react-native";
-import { LineChart } from "react-native-gifted-charts";
+import { type DataSet, LineChart } from "react-native-gifted-charts";
 import Svg from "react-native-svg";
 import { LAYOUT } from "../../../components/layout";
 import { FONT_FAMILIES } from "../../../core/drawing/font-families";
@@ -9,7 +9,9 @@ import { getDistance } from "../../../core/measure/geometry";
 import type { Measure } from "../../../core/measure/types";
 import type { Point } from "../../../core/model/primitives";
 import { usePalette } from "../../../theme/palette-provider";
+import type { Palette } from "../../../theme/palettes";
 import { SIZES } from "../../../theme/tokens";
+import { formatRoundValue } from "../domain/change-text";
 import { type ChartScales, createChartScales, getChartPoint } from "../domain/chart-scales";
 import {
   AXIS_FONT_SIZE,
@@ -18,7 +20,6 @@ import {
   getSeriesStyle,
   LINE_WIDTH,
 } from "../domain/chart-shapes";
-import { formatRoundValue } from "../domain/chart-text";
 import type { Series } from "../domain/history";
 
 export const CHART_HEIGHT = 204;
@@ -35,6 +36,38 @@ interface PlotProps {
   readonly scales: ChartScales;
 }
 
+/**
+ * gifted-charts starts every line at the left edge and takes the distance to each next point, so
+ * each line gets a hidden first point. It renders a label for every point of the first set, so
+ * that set is a single point that only spans the plot.
+ */
+function createDataSets(
+  seriesList: readonly Series[],
+  { plot, valueAxis, getX }: ChartScales,
+  palette: Palette,
+): DataSet[] {
+  const lineSets = seriesList.map(({ measurements }, seriesIndex): DataSet => {
+    const { color, dashLength } = getSeriesStyle(seriesIndex, palette);
+    const points = [
+      { x: plot.x, value: 0 },
+      ...measurements.map(({ session, value }) => ({
+        x: getX(session.date),
+        value: value - valueAxis.min,
+      })),
+    ];
+    return {
+      color,
+      strokeDashArray: dashLength ? [dashLength, dashLength] : undefined,
+      startIndex: 1,
+      data: points.map(({ x, value }, index) => ({
+        value,
+        spacing: (points[index + 1]?.x ?? x) - x,
+      })),
+    };
+  });
+  return [{ data: [{ value: 0, spacing: plot.w }] }, ...lineSets];
+}
+
 const Plot = memo(function Plot({ measure, seriesList, scales }: PlotProps) {
   const palette = usePalette();
   const { plot, valueAxis } = scales;
@@ -42,17 +75,7 @@ const Plot = memo(function Plot({ measure, seriesList, scales }: PlotProps) {
   const markers = seriesList.flatMap((series, index) =>
     createSeriesMarkers(series, scales, getSeriesStyle(index, palette)),
   );
-  const dataSet = seriesList.map(({ measurements }, index) => {
-    const { color, dashLength } = getSeriesStyle(index, palette);
-    return {
-      color,
-      strokeDashArray: dashLength ? [dashLength, dashLength] : undefined,
-      data: measurements.map(({ session, value }) => ({
-        x: scales.getX(session.date) - plot.x,
-        value: value - valueAxis.min,
-      })),
-    };
-  });
+  const dataSet = createDataSets(seriesList, scales, palette);
 
   return (
     <View aria-hidden style={LAYOUT.overlay}>
@@ -60,15 +83,14 @@ const Plot = memo(function Plot({ measure, seriesList, scales }: PlotProps) {
         <SvgShapes shapes={createBackdropShapes(seriesList, scales, palette)} />
       </Svg>
       <LineChart
+        // The library does not redraw its lines when only `dataSet` changes.
+        key={JSON.stringify(dataSet)}
         dataSet={dataSet}
         width={plot.w}
         height={plot.h}
-        xScale={1}
-        xOffset={0}
         initialSpacing={0}
         endSpacing={0}
-        // The library sizes its drawing by this spacing even when every point has its own `x`.
-        spacing={plot.w / Math.max(...dataSet.map(({ data }) => data.length))}
+        spacing={0}
         maxValue={valueAxis.max - valueAxis.min}
         noOfSections={valueAxis.ticks.length - 1}
         yAxisLabelTexts={valueAxis.ticks.map((tick) => formatRoundValue(tick, measure.unit))}

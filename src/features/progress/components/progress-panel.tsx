@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Columns2 from "lucide-react-native/icons/columns-2";
+import Tag from "lucide-react-native/icons/tag";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -86,6 +87,7 @@ export function ProgressPanel(props: ProgressPanelProps) {
             <Chip
               key={tag}
               label={tag}
+              icon={Tag}
               checked={selectedTags.includes(tag)}
               onPress={() => setRequestedTags(toggleTag(selectedTags, tag))}
             />

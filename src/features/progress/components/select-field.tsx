@@ -72,6 +72,7 @@ export function SelectField<T>(props: SelectFieldProps<T>) {
 
 const styles = StyleSheet.create({
   field: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,

@@ -17,9 +17,7 @@ export function SeriesLegend({ seriesList }: { readonly seriesList: readonly Ser
         <Column key={index} role="listitem" gap="xs">
           <Row gap="sm" wrap>
             <Svg aria-hidden {...SWATCH_SIZE}>
-              <SvgShapes
-                shapes={createSwatchShapes({ x: 0, y: 0 }, getSeriesStyle(index, palette))}
-              />
+              <SvgShapes shapes={createSwatchShapes(getSeriesStyle(index, palette))} />
             </Svg>
             <Text style={[LAYOUT.shrink, { flexGrow: 1 }]}>{series.label}</Text>
             <Text variant="strong">{formatMeasurement(series.latest)}</Text>

@@ -1,10 +1,7 @@
-import { CRANIOVERTEBRAL } from "../../../core/measure/measures/sagittal";
 import type { Measure } from "../../../core/measure/types";
 import { roundForUnit } from "../../../core/measure/units";
 import { toSearchKey } from "../../../core/text/strings";
 import type { Measurement } from "./measurements";
-
-const CRANIOVERTEBRAL_INTER_EXAMINER_THRESHOLD = 5.5;
 
 /**
  * `changed` exceeds measurement error without being better or worse.
@@ -25,13 +22,10 @@ export interface Change {
 }
 
 function getThreshold(before: Measurement, after: Measurement): number {
-  const { measure } = after;
+  const { changeThreshold = Infinity, interExaminerThreshold = changeThreshold } = after.measure;
   const isSameExaminer =
     toSearchKey(before.session.visit.examiner) === toSearchKey(after.session.visit.examiner);
-  if (measure === CRANIOVERTEBRAL && !isSameExaminer) {
-    return CRANIOVERTEBRAL_INTER_EXAMINER_THRESHOLD;
-  }
-  return measure.changeThreshold ?? Infinity;
+  return isSameExaminer ? changeThreshold : interExaminerThreshold;
 }
 
 /** Beyond the optimum, on the open side of a one-sided range, every value is equally good. */
@@ -45,7 +39,7 @@ function classifyChange(before: Measurement, after: Measurement, threshold: numb
   const { optimum, unit } = measure;
   const exceedsError = (amount: number) => Math.abs(roundForUnit(amount, unit)) >= threshold;
 
-  if (before.session.mode !== after.session.mode) return "incomparable";
+  if (before.mode !== after.mode) return "incomparable";
   if (!exceedsError(after.value - before.value)) return "within_error";
   if (optimum === undefined) return "changed";
 

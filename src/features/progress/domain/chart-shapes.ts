@@ -57,13 +57,13 @@ export function createSeriesLine(points: Point[], { color, dashLength }: SeriesS
   return { kind: "polyline", points, color, dashLength, width: LINE_WIDTH };
 }
 
-/** A legend's sample of a series, of `SWATCH_SIZE`, with its top-left corner at `origin`. */
-export function createSwatchShapes(origin: Point, style: SeriesStyle): Shape[] {
-  const y = origin.y + SWATCH_SIZE.height / 2;
-  const ends = [1, SWATCH_SIZE.width - 1].map((offset) => ({ x: origin.x + offset, y }));
+/** A legend's sample of a series, of `SWATCH_SIZE`. */
+export function createSwatchShapes(style: SeriesStyle): Shape[] {
+  const y = SWATCH_SIZE.height / 2;
+  const ends = [1, SWATCH_SIZE.width - 1].map((x) => ({ x, y }));
   return [
     createSeriesLine(ends, style),
-    ...createMarkerShapes({ x: origin.x + SWATCH_SIZE.width / 2, y }, style, false),
+    ...createMarkerShapes({ x: SWATCH_SIZE.width / 2, y }, style, false),
   ];
 }
 

@@ -1,13 +1,8 @@
-import { formatRange, UNIT_SUFFIXES } from "../../../core/measure/format";
+import { formatRange } from "../../../core/measure/format";
 import type { Measure } from "../../../core/measure/types";
-import type { Unit } from "../../../core/model/primitives";
+import { formatRoundValue } from "./change-text";
 import { listNormalRanges } from "./chart-shapes";
 import { isTooNoisy, type Series } from "./history";
-
-/** Formats a round number without trailing zeros, such as "−5°". */
-export function formatRoundValue(value: number, unit: Unit): string {
-  return String(value).replace("-", "−") + UNIT_SUFFIXES[unit];
-}
 
 function describeBands({ unit }: Measure, seriesList: readonly Series[]): string | undefined {
   const entries = listNormalRanges(seriesList);
@@ -24,7 +19,7 @@ function describeBands({ unit }: Measure, seriesList: readonly Series[]): string
 export function describeChart(measure: Measure, seriesList: readonly Series[]): string {
   const { directions, changeThreshold, unit } = measure;
   const measurements = seriesList.flatMap((series) => series.measurements);
-  const modeCount = new Set(measurements.map(({ session }) => session.mode)).size;
+  const modeCount = new Set(measurements.map(({ mode }) => mode)).size;
   return [
     describeBands(measure, seriesList),
     directions && `Above 0: ${directions.positive}; below 0: ${directions.negative}.`,

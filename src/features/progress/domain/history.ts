@@ -93,11 +93,8 @@ export function listTags({ measurements }: MeasureHistory): string[] {
   return [...tagsByKey.values()].sort((a, b) => a.localeCompare(b));
 }
 
-function filterByTag(measurements: readonly Measurement[], tag: string): Measurement[] {
-  const tagKey = toSearchKey(tag);
-  return measurements.filter(({ session }) =>
-    session.visit.tags.some((sessionTag) => toSearchKey(sessionTag) === tagKey),
-  );
+export function hasTag({ visit }: MeasuredSession, tag: string): boolean {
+  return visit.tags.map(toSearchKey).includes(toSearchKey(tag));
 }
 
 function createSeries(group: MeasurementGroup, tag?: string): Series {
@@ -109,13 +106,14 @@ function createSeries(group: MeasurementGroup, tag?: string): Series {
 /** Splits `history` by view and side and, given `tags`, into one set of series for each tag. */
 export function listSeries({ measurements }: MeasureHistory, tags: readonly string[]): Series[] {
   if (tags.length === 0) return groupBySeries(measurements).map((group) => createSeries(group));
-  return tags.flatMap((tag) =>
-    groupBySeries(filterByTag(measurements, tag)).map((group) => createSeries(group, tag)),
-  );
+  return tags.flatMap((tag) => {
+    const tagged = measurements.filter(({ session }) => hasTag(session, tag));
+    return groupBySeries(tagged).map((group) => createSeries(group, tag));
+  });
 }
 
 /** The change to the latest value of `series` from its first value in the same mode. */
 export function computeOverallChange({ measurements, latest }: Series): Change | undefined {
-  const baseline = measurements.find(({ session }) => session.mode === latest.session.mode);
+  const baseline = measurements.find(({ mode }) => mode === latest.mode);
   return baseline && baseline !== latest ? computeChange(baseline, latest) : undefined;
 }

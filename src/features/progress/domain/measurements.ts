@@ -1,18 +1,18 @@
 import { listSlots } from "../../../core/measure/slots";
-import type { Measure, MeasureResult } from "../../../core/measure/types";
+import type { Measure } from "../../../core/measure/types";
 import type { PhotoView } from "../../../core/model/primitives";
-import type { Session } from "../../../core/model/session";
+import type { Metric, Session } from "../../../core/model/session";
 
 /** The part of a session that its history needs: no photos, landmarks or videos. */
-export type MeasuredSession = Pick<Session, "id" | "date" | "mode" | "visit" | "steps" | "metrics">;
+export type MeasuredSession = Pick<Session, "id" | "date" | "visit" | "steps" | "metrics">;
 
 /** The value of one measure in one session. */
 export interface Measurement extends Pick<
-  MeasureResult,
-  "measure" | "value" | "flag" | "estimated"
+  Metric,
+  "view" | "mode" | "value" | "flag" | "estimated"
 > {
   readonly seriesKey: string;
-  readonly view: PhotoView;
+  readonly measure: Measure;
   readonly session: MeasuredSession;
 }
 
@@ -35,9 +35,9 @@ export function listMeasurements(session: MeasuredSession): Measurement[] {
           candidate.side === measure.side,
       );
       if (!metric) return [];
-      const { value, flag, estimated } = metric;
+      const { mode, value, flag, estimated } = metric;
       const seriesKey = getSeriesKey(measure, view);
-      return { seriesKey, measure, view, value, flag, estimated, session };
+      return { seriesKey, measure, view, mode, value, flag, estimated, session };
     }),
   );
 }

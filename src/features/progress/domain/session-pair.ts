@@ -2,10 +2,11 @@ import moment from "moment";
 import type { SessionSummary } from "../../../core/storage/summaries";
 import { computeOverallChange, listSeries, listSessions, type MeasureHistory } from "./history";
 
-export interface Pair<T> {
-  readonly before: T;
-  readonly after: T;
-}
+export const STAGES = ["before", "after"] as const;
+export type Stage = (typeof STAGES)[number];
+export type Pair<T> = Readonly<Record<Stage, T>>;
+
+export const STAGE_LABELS: Pair<string> = { before: "Before", after: "After" };
 
 export interface SessionIds {
   readonly beforeId?: string;

@@ -1,14 +1,9 @@
-import { listSlots } from "../../../core/measure/slots";
+import { TESTS } from "../../../core/measure/tests/catalog";
 import { type Session, sessionSchema } from "../../../core/model/session";
-import type { TestType } from "../../../core/model/step";
 import type { Storage } from "../../../core/storage/storage";
+import type { SessionSummary } from "../../../core/storage/summaries";
 import { SESSIONS, type Table } from "../../../core/storage/tables";
-import {
-  getSeriesKey,
-  listMeasurements,
-  type MeasuredSession,
-  type Measurement,
-} from "../domain/measurements";
+import { listMeasurements, type MeasuredSession, type Measurement } from "../domain/measurements";
 
 /** Bounds the search for a measure that earlier sessions of the same test all left out. */
 const MAX_SEARCHED_SESSIONS = 20;
@@ -22,20 +17,25 @@ const MEASURED_SESSIONS: Table<MeasuredSession> = {
   schema: sessionSchema.pick({
     id: true,
     date: true,
-    mode: true,
     visit: true,
     steps: true,
     metrics: true,
   }),
 };
 
-/** False when no session of `testType` can have a value for one of `seriesKeys`. */
-function canContainSeries(testType: TestType, { steps }: Session, seriesKeys: Set<string>) {
-  if (testType === "protocol" || steps.some((step) => step.testType === testType)) return true;
-  return listSlots([{ id: testType, testType }]).some(({ measures, view }) =>
-    measures.some((measure) => seriesKeys.has(getSeriesKey(measure, view))),
-  );
+/** False when `summary` shows that its session has nothing to compare `measurement` with. */
+function canBeComparable({ testType, mode }: SessionSummary, measurement: Measurement): boolean {
+  // A session in any mode can hold a photo that fell back to manual.
+  if (measurement.mode !== "manual" && measurement.mode !== mode) return false;
+  if (testType === "protocol") return true;
+  if (measurement.session.steps.some((step) => step.testType === testType)) return true;
+  return TESTS[testType]
+    .listSlots({ id: testType, testType })
+    .some(({ measures }) => measures.includes(measurement.measure));
 }
+
+const isComparable = (a: Measurement, b: Measurement) =>
+  a.seriesKey === b.seriesKey && a.mode === b.mode;
 
 /**
  * Returns, for each series of `session`, the latest earlier measurement in the same mode.
@@ -45,27 +45,26 @@ export async function findPreviousMeasurements(
   storage: Storage,
   session: Session,
 ): Promise<Measurement[]> {
-  const missingKeys = new Set(listMeasurements(session).map(({ seriesKey }) => seriesKey));
+  let unmatched = listMeasurements(session);
   const candidates = (await storage.sessions.listSummaries(session.subjectId)).filter(
-    ({ id, status, mode, date }) =>
-      id !== session.id &&
-      status === "complete" &&
-      mode === session.mode &&
-      Date.parse(date) < Date.parse(session.date),
+    ({ id, status, date }) =>
+      id !== session.id && status === "complete" && Date.parse(date) < Date.parse(session.date),
   );
 
-  const measurements: Measurement[] = [];
+  const matches: Measurement[] = [];
   let readCount = 0;
-  for (const { id, testType } of candidates) {
-    if (missingKeys.size === 0 || readCount === MAX_SEARCHED_SESSIONS) break;
-    if (!canContainSeries(testType, session, missingKeys)) continue;
+  for (const summary of candidates) {
+    if (unmatched.length === 0 || readCount === MAX_SEARCHED_SESSIONS) break;
+    if (!unmatched.some((measurement) => canBeComparable(summary, measurement))) continue;
     readCount++;
-    const candidate = await storage.database.get(MEASURED_SESSIONS, id);
-    for (const measurement of candidate ? listMeasurements(candidate) : []) {
-      if (missingKeys.delete(measurement.seriesKey)) measurements.push(measurement);
+    const candidate = await storage.database.get(MEASURED_SESSIONS, summary.id);
+    for (const earlier of candidate ? listMeasurements(candidate) : []) {
+      const remaining = unmatched.filter((measurement) => !isComparable(earlier, measurement));
+      if (remaining.length < unmatched.length) matches.push(earlier);
+      unmatched = remaining;
     }
   }
-  return measurements;
+  return matches;
 }
 
 /** Returns every measurement of the subject's saved sessions, from oldest to newest. */
