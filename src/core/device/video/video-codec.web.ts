@@ -1,3 +1,5 @@
 import type { VideoCodec } from "./types";
 
-export const videoCodec: VideoCodec = {};
+export const videoCodec: VideoCodec = {
+  open: async (uri) => (await import("./video-file.web")).openVideoFile(uri),
+};
