@@ -22,7 +22,7 @@ const trackedFrameSchema = z.object({
   spots: z.array(spotSchema).optional(),
   /** Auto mode only, in which the subject may turn round. Overrides the view of the analysis. */
   view: sideSchema.optional(),
-  /** Mask-sized boxes around the detected faces. Absent until a masked export has needed them. */
+  /** Mask-sized boxes around the detected faces. Where absent, an export detects them itself. */
   faceRects: z.array(rectSchema).optional(),
 });
 export type TrackedFrame = z.infer<typeof trackedFrameSchema>;

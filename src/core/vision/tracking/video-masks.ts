@@ -1,0 +1,100 @@
+import { toRect } from "../../drawing/sizes";
+import { containsPoint, getDistance } from "../../measure/geometry";
+import { findLandmark } from "../../measure/landmarks";
+import { decideMasks } from "../../measure/masks";
+import type { Point, Rect, Size } from "../../model/primitives";
+import type { TrackedFrame } from "../../model/video-track";
+import { estimateVideoScale } from "./track-markers";
+
+/** How far any part of the face can be from each landmark in any pose, nearest first. */
+const FACE_REACHES: readonly (readonly [key: string, reachCm: number])[] = [
+  ["tragus", 16],
+  ["C7", 30],
+  ["acromion", 36],
+  ["psis", 85],
+  ["trochanter", 90],
+  ["knee", 130],
+];
+
+/** A narrower mask covers someone further away than the subject. */
+const MIN_HEAD_WIDTH_CM = 18;
+
+/** A mask outlasts its face by this long, in case the detector only missed it. */
+const HOLD_MS = 1000;
+
+/** A held mask grows on every side by this fraction of its width a second, up to the maximum. */
+const GROWTH_PER_SECOND = 2;
+const MAX_GROWTH = 0.5;
+
+const getCenter = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y + h / 2 });
+
+function padRect({ x, y, w, h }: Rect, paddingPx: number): Rect {
+  return { x: x - paddingPx, y: y - paddingPx, w: w + 2 * paddingPx, h: h + 2 * paddingPx };
+}
+
+/** The masks of a photo, plus everywhere the subject's face can be when none of them is on it. */
+function decideFrameMasks({ landmarks, faceRects = [] }: TrackedFrame, pxPerCm: number) {
+  const headMasks = decideMasks({ landmarks, faceRects }) ?? [];
+  for (const [key, reachCm] of FACE_REACHES) {
+    const landmark = findLandmark(landmarks, key);
+    if (!landmark) continue;
+    const reachPx = reachCm * pxPerCm;
+    const isCovered = headMasks.some(
+      (mask) =>
+        mask.w >= MIN_HEAD_WIDTH_CM * pxPerCm && getDistance(getCenter(mask), landmark) <= reachPx,
+    );
+    const reachMask = padRect({ x: landmark.x, y: landmark.y, w: 0, h: 0 }, reachPx);
+    return { headMasks, reachMasks: isCovered ? [] : [reachMask] };
+  }
+  return { headMasks, reachMasks: [] };
+}
+
+interface FrameMasks {
+  readonly timeMs: number;
+  readonly headMasks: readonly Rect[];
+}
+
+/** For each frame, lists the masks of the frames before it that no mask of its own continues. */
+function listHeldMasks(frames: readonly FrameMasks[]): Rect[][] {
+  let held: { mask: Rect; timeMs: number }[] = [];
+  return frames.map(({ timeMs, headMasks }) => {
+    const heldMasks: Rect[] = [];
+    const stillHeld = headMasks.map((mask) => ({ mask, timeMs }));
+    for (const entry of held) {
+      const ageMs = Math.abs(timeMs - entry.timeMs);
+      const growth = Math.min(MAX_GROWTH, (GROWTH_PER_SECOND * ageMs) / 1000);
+      const grownMask = padRect(entry.mask, growth * entry.mask.w);
+      const isContinued = headMasks.some(
+        (mask) => containsPoint(grownMask, getCenter(mask)) && mask.w > entry.mask.w / 2,
+      );
+      if (ageMs > HOLD_MS || isContinued) continue;
+      heldMasks.push(grownMask);
+      stillHeld.push(entry);
+    }
+    held = stillHeld;
+    return heldMasks;
+  });
+}
+
+/**
+ * Decides the masks of every frame. It errs towards covering too much: a frame in which nothing
+ * locates a head is covered whole.
+ */
+export function decideVideoMasks(frames: readonly TrackedFrame[], frameSize: Size): Rect[][] {
+  const pxPerCm = estimateVideoScale(frames, frameSize);
+  const ownMasks = frames.map((frame) => ({
+    timeMs: frame.t,
+    ...decideFrameMasks(frame, pxPerCm),
+  }));
+  const earlierMasks = listHeldMasks(ownMasks);
+  const laterMasks = listHeldMasks([...ownMasks].reverse()).reverse();
+  return ownMasks.map(({ headMasks, reachMasks }, index) => {
+    const masks = [
+      headMasks,
+      reachMasks,
+      earlierMasks[index] ?? [],
+      laterMasks[index] ?? [],
+    ].flat();
+    return masks.length > 0 ? masks : [toRect(frameSize)];
+  });
+}
