@@ -48,12 +48,10 @@ export const VIDEO_ANGLES: readonly Measure[] = [
   CRANIOVERTEBRAL,
 ];
 
-export const DEFAULT_ANGLE_KEYS = [
-  NECK_LEAN.key,
-  TRUNK_LEAN_SIDE.key,
-  "hip_flexion",
-  "knee_flexion",
-];
+export const DEFAULT_ANGLE_CHOICE: AngleChoice = {
+  angleKeys: [NECK_LEAN.key, TRUNK_LEAN_SIDE.key, "hip_flexion", "knee_flexion"],
+  surveyAngles: [],
+};
 
 /** The chosen angles, without their normal ranges, which hold only for standing still. */
 export function listVideoMeasures({ angleKeys, surveyAngles }: AngleChoice): Measure[] {

@@ -1,0 +1,138 @@
+import type { DecodedFrame } from "../../../core/device/video/types";
+import { isSideView } from "../../../core/measure/body-frame";
+import { roundTo } from "../../../core/measure/geometry";
+import type { Landmark } from "../../../core/model/photo";
+import type { Mode, PhotoView, Point, Side } from "../../../core/model/primitives";
+import type { TrackedFrame } from "../../../core/model/video-track";
+import { detectView } from "../../../core/vision/estimation/detect-view";
+import { estimateLandmarks } from "../../../core/vision/estimation/estimate-landmarks";
+import type { PixelSource } from "../../../core/vision/pixels";
+import type { PoseDetection, PoseDetector } from "../../../core/vision/pose-detector";
+import { SpotFinder } from "../../../core/vision/tracking/find-spots";
+import { labelSpots } from "../../../core/vision/tracking/label-spots";
+
+export interface AnalyzerOptions {
+  readonly poseDetector: PoseDetector;
+  readonly landmarkKeys: readonly string[];
+  readonly signal?: AbortSignal;
+}
+
+/** Takes the frames of one video, in time order. */
+interface FrameAnalyzer {
+  analyzeFrame(frame: DecodedFrame): Promise<Partial<TrackedFrame>>;
+  /** The side of the body that faces the camera, once a frame has shown it. */
+  getView(): Side | undefined;
+}
+
+/** The pose model is slow, so a frame in which it fails is followed by a pause. */
+const RETRY_INTERVAL_MS = 1000;
+
+function roundPoint<T extends Point>(point: T): T {
+  return { ...point, x: roundTo(point.x, 2), y: roundTo(point.y, 2) };
+}
+
+function toSide(view: PhotoView | undefined): Side | undefined {
+  return view && isSideView(view) ? view : undefined;
+}
+
+export async function withPixels<T>(
+  frame: DecodedFrame,
+  read: (pixels: PixelSource) => Promise<T>,
+) {
+  const pixels = await frame.openPixels();
+  return read(pixels).finally(() => pixels.close());
+}
+
+/** Finds the spots of every frame, and labels them until each marker has an anchor. */
+function createGreenAnalyzer({
+  poseDetector,
+  landmarkKeys,
+  signal,
+}: AnalyzerOptions): FrameAnalyzer {
+  const spotFinder = new SpotFinder(landmarkKeys.length);
+  const unlabelledKeys = new Set(landmarkKeys);
+  let lastAttempt = { timeMs: -Infinity, spotCount: 0 };
+  let view: Side | undefined;
+
+  function isLabellingDue(timeMs: number, spotCount: number): boolean {
+    const labelledCount = landmarkKeys.length - unlabelledKeys.size;
+    if (unlabelledKeys.size === 0 || spotCount <= labelledCount) return false;
+    return spotCount > lastAttempt.spotCount || timeMs - lastAttempt.timeMs >= RETRY_INTERVAL_MS;
+  }
+
+  return {
+    getView: () => view,
+    async analyzeFrame(frame) {
+      const rawPixels = await frame.readRawPixels();
+      const spots = spotFinder.findSpots(rawPixels).map((spot) => ({
+        ...roundPoint(rawPixels.toUpright({ x: spot.x, y: spot.y })),
+        mass: Math.round(spot.mass),
+        faint: spot.faint,
+      }));
+      const clearSpots = spots.filter((spot) => !spot.faint);
+      if (!isLabellingDue(frame.timeMs, clearSpots.length)) return { spots };
+
+      lastAttempt = { timeMs: frame.timeMs, spotCount: clearSpots.length };
+      const detection = await withPixels(frame, (pixels) => poseDetector.detect(pixels, signal));
+      view ??= toSide(detectView(detection));
+      const estimates: Landmark[] = view ? estimateLandmarks(detection, { view }) : [];
+      const anchors = labelSpots(clearSpots, landmarkKeys, estimates).filter(({ key }) =>
+        unlabelledKeys.has(key),
+      );
+      for (const { key } of anchors) unlabelledKeys.delete(key);
+      return { spots, anchors };
+    },
+  };
+}
+
+/** Estimates the landmarks of every frame in which the subject is side-on. */
+function createAutoAnalyzer({
+  poseDetector,
+  landmarkKeys,
+  signal,
+}: AnalyzerOptions): FrameAnalyzer {
+  let previous: PoseDetection | undefined;
+  let currentView: PhotoView | undefined;
+  let firstSide: Side | undefined;
+  return {
+    getView: () => firstSide,
+    async analyzeFrame(frame) {
+      const detection = await withPixels(frame, (pixels) =>
+        poseDetector.detectFrame(pixels, previous, signal),
+      );
+      // One misjudged frame must not turn the subject round.
+      const detectedView = detectView(detection);
+      const isRepeated = previous && detectedView === detectView(previous);
+      if (detectedView && (isRepeated || !currentView)) currentView = detectedView;
+      previous = detection;
+
+      const view = toSide(currentView);
+      firstSide ??= view;
+      const estimates = view ? estimateLandmarks(detection, { view }) : [];
+      const landmarks = estimates.filter(({ key }) => landmarkKeys.includes(key)).map(roundPoint);
+      return { view, landmarks, faceRects: [...detection.faceRects] };
+    },
+  };
+}
+
+/** Finds only which way the subject faces. */
+function createManualAnalyzer({ poseDetector, signal }: AnalyzerOptions): FrameAnalyzer {
+  let nextAttemptMs = 0;
+  let view: Side | undefined;
+  return {
+    getView: () => view,
+    async analyzeFrame(frame) {
+      if (view || frame.timeMs < nextAttemptMs) return {};
+      nextAttemptMs = frame.timeMs + RETRY_INTERVAL_MS;
+      const detection = await withPixels(frame, (pixels) => poseDetector.detect(pixels, signal));
+      view = toSide(detectView(detection));
+      return {};
+    },
+  };
+}
+
+export const ANALYZER_FACTORIES: Record<Mode, (options: AnalyzerOptions) => FrameAnalyzer> = {
+  green: createGreenAnalyzer,
+  auto: createAutoAnalyzer,
+  manual: createManualAnalyzer,
+};
