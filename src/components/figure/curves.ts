@@ -7,6 +7,7 @@ export type Coordinates = readonly [x: number, y: number];
 
 const SAMPLE_SPACING_CM = 1.5;
 const MIN_SAMPLES_PER_SEGMENT = 3;
+const ARC_SEGMENT_COUNT = 12;
 const ELLIPSE_SAMPLE_COUNT = 32;
 
 export const toPoint = ([x, y]: Coordinates): Point => ({ x, y });
@@ -31,7 +32,7 @@ function interpolateCatmullRom(a: number, b: number, c: number, d: number, t: nu
 }
 
 /** Samples a spline through `controlPoints`, densely enough to stay smooth when a joint bends it. */
-export function sampleSpline(controlPoints: readonly Point[], isClosed = false): Point[] {
+function sampleSpline(controlPoints: readonly Point[], isClosed = false): Point[] {
   const getControlPoint = (index: number) =>
     isClosed ? controlPoints.at(index % controlPoints.length) : controlPoints[index];
   return controlPoints.flatMap((start, index) => {
@@ -52,6 +53,19 @@ export function sampleSpline(controlPoints: readonly Point[], isClosed = false):
 
 export function traceLine(pointList: string): Point[] {
   return sampleSpline(parsePoints(pointList));
+}
+
+/** Traces the line between two points, or the parabola through three. */
+export function traceArc(pointList: string): Point[] {
+  const points = parsePoints(pointList);
+  const [start, middle, end] = points;
+  if (!start || !middle || !end) return points;
+  return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
+    const t = index / ARC_SEGMENT_COUNT;
+    const interpolate = (a: number, b: number, c: number) =>
+      a * (1 - t) * (1 - 2 * t) + 4 * b * t * (1 - t) + c * t * (2 * t - 1);
+    return { x: interpolate(start.x, middle.x, end.x), y: interpolate(start.y, middle.y, end.y) };
+  });
 }
 
 export function traceOutline(pointList: string): Point[] {

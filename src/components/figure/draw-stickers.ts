@@ -4,7 +4,8 @@ import { type Figure, locateLandmarks } from "./figure";
 
 /** Larger than a real sticker, so that it is visible on a whole figure. */
 const STICKER_RADIUS_CM = 2;
-const STICKER_PAINT = { fill: "#16C653", stroke: "#FFFFFF", strokeWidth: 0.6 };
+export const STICKER_COLOR = "#16C653";
+const STICKER_PAINT = { fill: STICKER_COLOR, stroke: "#FFFFFF", strokeWidth: 0.6 };
 
 export function drawStickers(figure: Figure, stickerKeys: readonly string[]): Drawing {
   return [...locateLandmarks(figure)]

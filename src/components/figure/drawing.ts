@@ -13,10 +13,6 @@ export type Drawing = readonly DrawingPath[];
 
 const roundCoordinate = (value: number) => Math.round(value * 100) / 100;
 
-export function transformDrawing(drawing: Drawing, transform: (point: Point) => Point): Drawing {
-  return drawing.map((path) => ({ ...path, points: path.points.map(transform) }));
-}
-
 /** Returns the bounding box of `drawing`, grown by `margin`. Its `y` is its bottom edge. */
 export function getDrawingBounds(drawing: Drawing, margin = 0): Rect {
   let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];

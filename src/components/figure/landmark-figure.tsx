@@ -12,13 +12,14 @@ import { RADII, SIZES, SPACING } from "../../theme/tokens";
 import { LAYOUT, Row } from "../layout";
 import { Text } from "../text";
 import { createFigureStyle, drawFigure } from "./draw-figure";
+import { STICKER_COLOR } from "./draw-stickers";
 import { toViewBox } from "./drawing";
 import { DrawingPaths } from "./drawing-paths";
 import { locateLandmarks } from "./figure";
 import { poseSlotFigure } from "./slot-figure";
 
-const STANDING_FRAME: Rect = { x: -48, y: -7, w: 96, h: 190 };
-const BENT_FRAME: Rect = { x: -40, y: -7, w: 80, h: 130 };
+const STANDING_FRAME: Rect = { x: -48, y: -8, w: 96, h: 192 };
+const BENT_FRAME: Rect = { x: -34, y: -8, w: 68, h: 136 };
 const CHIN_HEIGHT_CM = 153;
 const HEAD_CLOSE_UP_CM = 36;
 const BODY_CLOSE_UP_CM = 60;
@@ -40,13 +41,16 @@ interface LandmarkFigureProps {
   readonly height: number;
   /** Bend view only. Defaults to `behind`. */
   readonly cameraEnd?: Photo["cameraEnd"];
+  /** Draws the landmarks as green stickers. */
+  readonly showsStickers?: boolean;
   /** Receives the landmark nearest to a tap. Offer a list too, for keyboards and screen readers. */
   onPressLandmark?(key: string): void;
 }
 
 /** Shows where landmarks lie on the body, with the subject's own left and right labelled. */
 export function LandmarkFigure(props: LandmarkFigureProps) {
-  const { view, landmarkKeys, activeKey, height, cameraEnd, onPressLandmark } = props;
+  const { view, landmarkKeys, activeKey, height, cameraEnd, showsStickers, onPressLandmark } =
+    props;
   const palette = usePalette();
   const { drawing, positions } = useMemo(() => {
     const figure = poseSlotFigure({ view }, cameraEnd);
@@ -59,7 +63,7 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
   const wholeFrame = view === "bend" ? BENT_FRAME : STANDING_FRAME;
   const frame = activePoint && !onPressLandmark ? getCloseUpFrame(activePoint) : wholeFrame;
   const cmPerPx = frame.h / height;
-  const markerRadius = clamp(height / 70, 2, 5) * cmPerPx;
+  const markerRadius = clamp(height / 110, 2.5, 5) * cmPerPx;
   const facesViewer = view === "bend" ? cameraEnd === "head" : view !== "back";
 
   function handleRelease({ nativeEvent }: GestureResponderEvent) {
@@ -86,7 +90,7 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
         <Svg width="100%" height="100%" viewBox={toViewBox(frame)}>
           <DrawingPaths drawing={drawing} />
           <G
-            fill={MARKER_COLORS.inactive}
+            fill={showsStickers ? STICKER_COLOR : MARKER_COLORS.inactive}
             stroke={MARKER_COLORS.outline}
             strokeWidth={markerRadius / 3}
           >
@@ -100,7 +104,7 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
                 cx={activePoint.x}
                 cy={-activePoint.y}
                 r={markerRadius}
-                fill={MARKER_COLORS.active}
+                fill={showsStickers ? STICKER_COLOR : MARKER_COLORS.active}
               />
               <Circle
                 cx={activePoint.x}
