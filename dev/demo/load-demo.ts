@@ -20,6 +20,9 @@ function getFraming(sessionIndex: number): Framing {
   return { zoom: 1.03 + 0.03 * (sessionIndex % 3), rollDeg: sessionIndex % 2 === 0 ? 1 : -0.5 };
 }
 
+/** Shifts a coordinate by up to one pixel, deterministically, so no two visits read alike. */
+const addPlacementError = (coordinate: number) => coordinate + Math.sin(coordinate);
+
 async function storePhoto(
   services: DemoServices,
   session: Session,
@@ -34,7 +37,13 @@ async function storePhoto(
     placementDone: true,
     landmarks: points
       .filter(({ key }) => listSlotLandmarks(slot).includes(key))
-      .map((point) => ({ ...point, source: "manual", confirmed: true })),
+      .map(({ key, x, y }) => ({
+        key,
+        x: addPlacementError(x),
+        y: addPlacementError(y),
+        source: "manual",
+        confirmed: true,
+      })),
   };
 }
 

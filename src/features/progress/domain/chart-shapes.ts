@@ -11,7 +11,7 @@ export const AXIS_FONT_SIZE = 12;
 export const SWATCH_SIZE = { width: 36, height: 16 };
 
 const BAND_OPACITY = 0.14;
-const MIN_MARKER_SPACING = 9;
+const DENSE_MARKER_SPACING = 28;
 const DATE_TICK_LENGTH = 4;
 const DATE_LABEL_HALF_WIDTH = 32;
 
@@ -67,30 +67,26 @@ export function createSwatchShapes(style: SeriesStyle): Shape[] {
   ];
 }
 
-/** Where markers would overlap, only the newest of those with the same fill is drawn. */
+/** A series whose markers would hide its line gets spaced ones, starting from the newest. */
 export function createSeriesMarkers(series: Series, scales: ChartScales, style: SeriesStyle) {
+  const isDense = series.measurements.length * 2 * style.radius > scales.plot.w;
+  const minSpacing = isDense ? DENSE_MARKER_SPACING : 0;
   const lastDrawnX = { measured: Infinity, estimated: Infinity };
   return [...series.measurements].reverse().flatMap((measurement) => {
     const point = getChartPoint(scales, measurement);
     const kind = measurement.estimated ? "estimated" : "measured";
-    const isCrowded = series.measurements.length * MIN_MARKER_SPACING > scales.plot.w;
-    if (isCrowded && lastDrawnX[kind] - point.x < 3 * MIN_MARKER_SPACING) return [];
+    if (lastDrawnX[kind] - point.x < minSpacing) return [];
     lastDrawnX[kind] = point.x;
     return createMarkerShapes(point, style, measurement.estimated);
   });
 }
 
 /** Lists the distinct normal ranges; the front and back views of one measure can differ. */
-export function listNormalRanges(seriesList: readonly Series[]) {
-  return seriesList
-    .flatMap((series): { series: Series; range: Range }[] => {
-      const range = series.latest.measure.bands?.normal;
-      return range ? [{ series, range }] : [];
-    })
-    .filter(
-      ({ range }, index, entries) =>
-        entries.findIndex((entry) => entry.range.join() === range.join()) === index,
-    );
+function listNormalRanges(seriesList: readonly Series[]): Range[] {
+  const ranges = seriesList.flatMap(({ latest: { measure } }) =>
+    measure.bands ? [measure.bands.normal] : [],
+  );
+  return [...new Map(ranges.map((range) => [range.join(), range])).values()];
 }
 
 /** What lies behind the lines: the normal bands and the date axis. */
@@ -99,7 +95,7 @@ export function createBackdropShapes(
   { plot, valueAxis, dateTicks, getY }: ChartScales,
   palette: Palette,
 ): Shape[] {
-  const bands = listNormalRanges(seriesList).map(({ range: [min, max] }): Shape => {
+  const bands = listNormalRanges(seriesList).map(([min, max]): Shape => {
     const y = getY(Math.min(max, valueAxis.max));
     const h = getY(Math.max(min, valueAxis.min)) - y;
     return { kind: "rect", ...plot, y, h, color: palette.normal, opacity: BAND_OPACITY };

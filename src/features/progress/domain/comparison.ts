@@ -4,7 +4,7 @@ import type { MeasureResult, PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
 import { type Change, listChanges, type Verdict } from "./changes";
-import { hasTag, listMeasureHistories, listSeries } from "./history";
+import { hasTag, isTooNoisy, listMeasureHistories, listSeries } from "./history";
 import { getSeriesKey, listMeasurements, type Measurement } from "./measurements";
 import type { Pair } from "./session-pair";
 
@@ -64,11 +64,13 @@ function listContrastingTags({ before, after }: Pair<Session>): string[] {
   return beforeTag && afterTag ? [beforeTag, afterTag] : [];
 }
 
-/** A chart of each measure that both `sessions` have, from `history` up to the later of them. */
+/** Charts `history`, up to the later of `sessions`, for each trackable measure that both have. */
 export function listReportCharts(sessions: Pair<Session>, history: readonly Measurement[]) {
   const { before, after } = sessions;
   const changes = listChanges(listMeasurements(before), listMeasurements(after));
-  const seriesKeys = new Set(changes.map((change) => change.after.seriesKey));
+  const seriesKeys = new Set(
+    changes.flatMap((change) => (isTooNoisy(change.after.measure) ? [] : change.after.seriesKey)),
+  );
   const endTime = Math.max(Date.parse(before.date), Date.parse(after.date));
   const measurements = history.filter(
     ({ seriesKey, session }) => seriesKeys.has(seriesKey) && Date.parse(session.date) <= endTime,
