@@ -6,12 +6,14 @@ import Redo from "lucide-react-native/icons/redo-2";
 import Undo from "lucide-react-native/icons/undo-2";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
+import { type ComponentProps, memo } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../../components/icon-button";
 import { Column } from "../../../components/layout";
 import { SPACING } from "../../../theme/tokens";
 import type { CanvasCommands, UndoHistory } from "../domain/canvas-input";
 import { MAX_ZOOM } from "../domain/viewport";
+import { useStableCallback } from "../hooks/use-stable-callback";
 
 const ZOOM_FACTOR = 2;
 
@@ -21,6 +23,13 @@ const NUDGES = [
   { icon: ArrowLeft, label: "Nudge left", steps: { x: -1, y: 0 } },
   { icon: ArrowRight, label: "Nudge right", steps: { x: 1, y: 0 } },
 ];
+
+const MemoizedIconButton = memo(IconButton);
+
+/** The canvas renders on every touch move, and its buttons need not. */
+function CanvasButton({ onPress, ...props }: ComponentProps<typeof IconButton>) {
+  return <MemoizedIconButton {...props} onPress={useStableCallback(onPress)} />;
+}
 
 interface CanvasButtonsProps {
   readonly commands: CanvasCommands;
@@ -34,13 +43,13 @@ export function CanvasButtons({ commands, history, zoom, canNudge }: CanvasButto
   return (
     <>
       <Column gap="xs" style={[styles.column, styles.left]}>
-        <IconButton
+        <CanvasButton
           icon={ZoomIn}
           label="Zoom in"
           disabled={zoom >= MAX_ZOOM}
           onPress={() => commands.zoomBy(ZOOM_FACTOR)}
         />
-        <IconButton
+        <CanvasButton
           icon={ZoomOut}
           label="Zoom out"
           disabled={zoom <= 1}
@@ -48,13 +57,13 @@ export function CanvasButtons({ commands, history, zoom, canNudge }: CanvasButto
         />
         {history && (
           <>
-            <IconButton
+            <CanvasButton
               icon={Redo}
               label="Redo"
               disabled={!history.canRedo}
               onPress={history.redo}
             />
-            <IconButton
+            <CanvasButton
               icon={Undo}
               label="Undo"
               disabled={!history.canUndo}
@@ -66,7 +75,7 @@ export function CanvasButtons({ commands, history, zoom, canNudge }: CanvasButto
       {canNudge && (
         <Column gap="xs" style={[styles.column, styles.right]}>
           {NUDGES.map(({ icon, label, steps }) => (
-            <IconButton
+            <CanvasButton
               key={label}
               icon={icon}
               label={label}

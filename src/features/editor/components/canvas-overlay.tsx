@@ -8,6 +8,14 @@ import { toCanvasPoint, toImagePoint, type Viewport } from "../domain/viewport";
 import { TransformLayer } from "./image-layers";
 import { PointSymbol } from "./point-symbol";
 
+/** Shapes are recreated on every touch move, so they are compared by value. */
+const OverlayShape = memo(
+  function OverlayShape({ shape }: { readonly shape: Shape }) {
+    return <SvgShapes shapes={[shape]} />;
+  },
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
 interface CanvasOverlayProps {
   readonly size: Size;
   readonly viewport: Viewport;
@@ -28,7 +36,9 @@ export const CanvasOverlay = memo(function CanvasOverlay(props: CanvasOverlayPro
   return (
     <TransformLayer size={size} viewport={{ ...origin, scale: unitPx }}>
       <Svg width={size.width} height={size.height} viewBox={viewBox}>
-        <SvgShapes shapes={createShapes?.(unitPx) ?? []} />
+        {createShapes?.(unitPx).map((shape, index) => (
+          <OverlayShape key={index} shape={shape} />
+        ))}
       </Svg>
       {points.map((point) => (
         <PointSymbol

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { getLandmarkName } from "../../../core/measure/landmarks";
-import { listMissingLandmarks } from "../../../core/measure/slots";
-import { getNextRoute } from "../../sessions/domain/session-tasks";
+import { findSlot, listMissingLandmarks } from "../../../core/measure/slots";
+import type { Session } from "../../../core/model/session";
+import { getNextRoute, type SessionRoute } from "../../sessions/domain/session-tasks";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
 import { listEstimatedLandmarks } from "../domain/landmark-edits";
 import { isFacingReversed, listSwappedPairs } from "../domain/orientation";
@@ -31,15 +32,24 @@ function ReviewBar({ editor, prompt }: EditorProps & { readonly prompt: PointPro
   );
 }
 
+function describeNextStep(session: Session, { name, params }: SessionRoute): string {
+  const slotTitle = name === "Capture" && findSlot(session.steps, params.slotId)?.title;
+  if (slotTitle) return `Next photo: ${slotTitle}`;
+  return name === "Editor" ? "Another photo still needs its points." : "This photo is ready.";
+}
+
 function FlowBar({ editor, isPlacing }: EditorProps & { readonly isPlacing: boolean }) {
   const { session, photo, slot } = editor;
   const { continueSession, showResults } = useSessionFlow();
   const missingNames = listMissingLandmarks(slot, photo.landmarks).map(getLandmarkName);
   const isComplete = missingNames.length === 0;
-  const hasNextTask = getNextRoute(session, slot.id).name !== "Results";
+  const nextRoute = getNextRoute(session, slot.id);
+  const hasNextTask = nextRoute.name !== "Results";
   return (
     <ActionBar
-      status={isComplete ? "No required point is missing." : `Missing: ${missingNames.join(", ")}`}
+      status={
+        isComplete ? describeNextStep(session, nextRoute) : `Missing: ${missingNames.join(", ")}`
+      }
     >
       {isComplete && isPlacing && (
         <BarButton

@@ -2,6 +2,7 @@ import { PixelRatio, StyleSheet, View } from "react-native";
 import { OVERLAY_COLORS } from "../../../core/drawing/overlay-colors";
 import type { Point, Size } from "../../../core/model/primitives";
 import { SPACING } from "../../../theme/tokens";
+import type { Drag } from "../domain/touch-tracker";
 import { alignViewport, getCenter } from "../domain/viewport";
 import { PhotoLayer, TransformLayer } from "./image-layers";
 import { PointSymbol } from "./point-symbol";
@@ -19,28 +20,37 @@ interface LoupeProps {
   readonly canvasSize: Size;
   /** The scale of the canvas. */
   readonly scale: number;
-  /** The image point to magnify. */
-  readonly target: Point;
-  /** In canvas points. */
-  readonly touchPosition: Point;
+  /** Its `position` is the image point to magnify. Without a drag, the loupe is invisible. */
+  readonly drag?: Drag;
 }
 
-/** A magnifier in the top left corner, or in the top right one while the finger is near. */
-export function Loupe({
-  imageUri,
-  imageSize,
-  canvasSize,
-  scale,
-  target,
-  touchPosition,
-}: LoupeProps) {
+function isNearTopLeft({ x, y }: Point, canvasSize: Size): boolean {
   const extent = SPACING.xs + DIAMETER + FINGER_CLEARANCE;
-  const isFingerNear =
-    touchPosition.x < Math.min(extent, canvasSize.width / 2) && touchPosition.y < extent;
-  const left = isFingerNear ? canvasSize.width - DIAMETER - SPACING.xs : SPACING.xs;
+  return x < Math.min(extent, canvasSize.width / 2) && y < extent;
+}
+
+/**
+ * A magnifier in the top left corner, or in the top right one while the finger is near. It stays
+ * mounted between drags, so that its image is already decoded when one starts.
+ */
+export function Loupe({ imageUri, imageSize, canvasSize, scale, drag }: LoupeProps) {
+  const corner =
+    drag && isNearTopLeft(drag.touchPosition, canvasSize)
+      ? { right: SPACING.xs }
+      : { left: SPACING.xs };
+  const viewport = alignViewport(
+    drag?.position ?? getCenter(imageSize),
+    CENTER,
+    scale * MAGNIFICATION,
+  );
   return (
-    <View role="img" aria-label="Loupe" style={[styles.loupe, { left }]}>
-      <TransformLayer size={SIZE} viewport={alignViewport(target, CENTER, scale * MAGNIFICATION)}>
+    <View
+      role="img"
+      aria-label="Loupe"
+      aria-hidden={!drag}
+      style={[styles.loupe, corner, { opacity: drag ? 1 : 0 }]}
+    >
+      <TransformLayer size={SIZE} viewport={viewport}>
         <PhotoLayer
           uri={imageUri}
           label=""

@@ -22,7 +22,13 @@ export function PhotoEditor({
 }: EditorTarget & { readonly singleToolId?: ToolId }) {
   const canvasRef = useRef<CanvasHandle>(null);
   const editor = useEditor(target, singleToolId, canvasRef);
-  const { Panel } = EDITOR_TOOLS[editor.state.toolId];
+  const { Panel, acceptResult } = EDITOR_TOOLS[editor.state.toolId];
+
+  function finishSingleTool() {
+    acceptResult?.(editor);
+    editor.closeTool();
+  }
+
   return (
     <Screen
       wide
@@ -32,7 +38,7 @@ export function PhotoEditor({
       headerActions={!singleToolId && <PointListButton editor={editor} />}
       actionBar={
         singleToolId ? (
-          <Button label="Done" onPress={editor.finishTool} />
+          <Button label="Done" onPress={finishSingleTool} />
         ) : (
           <EditorActions editor={editor} />
         )

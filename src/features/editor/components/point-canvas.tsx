@@ -36,6 +36,8 @@ function SizedCanvas({ ref, size, ...props }: PointCanvasProps & { readonly size
   const overlayViewport = useDeferredValue(viewport);
   const { gesture, commands, drag, cursor, canNudge } = useCanvasInput(props, size, control);
   useImperativeHandle(ref, () => control);
+  // The owner may constrain the dragged point, so the loupe follows where it is drawn.
+  const draggedPoint = points.find(({ key }) => key === drag?.key);
 
   return (
     <>
@@ -64,20 +66,15 @@ function SizedCanvas({ ref, size, ...props }: PointCanvasProps & { readonly size
           </View>
         </GestureDetector>
       </CanvasSurface>
-      {!drag && (
-        <CanvasButtons commands={commands} history={history} zoom={zoom} canNudge={canNudge} />
-      )}
+      <CanvasButtons commands={commands} history={history} zoom={zoom} canNudge={canNudge} />
       {props.children}
-      {drag && (
-        <Loupe
-          imageUri={imageUri}
-          imageSize={imageSize}
-          canvasSize={size}
-          scale={viewport.scale}
-          target={points.find(({ key }) => key === drag.key) ?? drag.position}
-          touchPosition={drag.touchPosition}
-        />
-      )}
+      <Loupe
+        imageUri={imageUri}
+        imageSize={imageSize}
+        canvasSize={size}
+        scale={viewport.scale}
+        drag={drag && { ...drag, position: draggedPoint ?? drag.position }}
+      />
     </>
   );
 }

@@ -11,7 +11,8 @@ export interface CanvasPoint extends Point {
   readonly key: string;
   /** The accessible name. */
   readonly label: string;
-  readonly kind: "confirmed" | "estimated" | "lost" | "handle";
+  /** An `area` has no symbol of its own; it is the centre of its `hitRect`. */
+  readonly kind: "confirmed" | "estimated" | "lost" | "handle" | "area";
   /** A further area in which a touch hits this point. */
   readonly hitRect?: Rect;
 }

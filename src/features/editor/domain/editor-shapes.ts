@@ -1,11 +1,15 @@
 import { createLineShapes } from "../../../core/drawing/measure-shapes";
 import { OVERLAY_COLORS } from "../../../core/drawing/overlay-colors";
 import type { Shape } from "../../../core/drawing/shapes";
-import { rotatePoint } from "../../../core/measure/geometry";
+import { measureText } from "../../../core/drawing/text-metrics";
+import { getMidpoint, rotatePoint } from "../../../core/measure/geometry";
 import { getPlumbPointAt } from "../../../core/measure/plumb-line";
-import type { Marker, Photo } from "../../../core/model/photo";
+import type { Line, Marker, Photo } from "../../../core/model/photo";
 import type { Rect } from "../../../core/model/primitives";
 
+// Sizes are display points.
+const LABEL_FONT_SIZE = 11;
+const LABEL_GAP = 14;
 const RING_GAP = 7;
 const RING_SEGMENT_COUNT = 24;
 const SHADE_OPACITY = 0.65;
@@ -35,6 +39,30 @@ export function createMarkerShapes(marker: Marker, unitPx: number): Shape[] {
     rotatePoint(start, (360 * index) / RING_SEGMENT_COUNT, marker),
   );
   return createLineShapes(points, OVERLAY_COLORS.mild, unitPx);
+}
+
+/** A line with `text` on a dark plate beside its middle. */
+export function createLabeledLineShapes(
+  { a, b }: Line,
+  text: string,
+  color: string,
+  unitPx: number,
+): Shape[] {
+  const font = { font: "display", fontSize: LABEL_FONT_SIZE * unitPx } as const;
+  const w = measureText(text, font) + font.fontSize;
+  const h = 1.6 * font.fontSize;
+  const middle = getMidpoint(a, b);
+  const gap = LABEL_GAP * unitPx;
+  const isSteep = Math.abs(b.y - a.y) > Math.abs(b.x - a.x);
+  const x = isSteep ? middle.x - w - gap : middle.x - w / 2;
+  const y = isSteep ? middle.y - h / 2 : middle.y - h - gap;
+  const plate = { x: Math.max(0, x), y: Math.max(0, y), w, h };
+  const position = { x: plate.x + w / 2, y: plate.y + 0.72 * h };
+  return [
+    ...createLineShapes([a, b], color, unitPx),
+    { kind: "rect", ...plate, color: OVERLAY_COLORS.outline, cornerRadius: h / 3 },
+    { kind: "text", anchor: "middle", position, text, color, ...font },
+  ];
 }
 
 /** Darkens the part of `photo` that lies outside `crop`. */

@@ -5,14 +5,14 @@ import { type CanvasPoint, createHandle, type PointMove } from "./canvas-points"
 
 const MAX_ROLL_DEG = 45;
 
-/** The distance of each end handle from the image's edge, as a fraction of its height. */
-const END_INSET = 0.12;
+/** The row of each handle, as a fraction of the image's height. */
+const HANDLE_ROWS = { top: 0.06, middle: 0.4, bottom: 0.88 };
 
 function getHandlePositions(photo: Photo) {
   return {
-    top: getPlumbPointAt(photo, photo.heightPx * END_INSET),
-    middle: getPlumbPointAt(photo, photo.heightPx / 2),
-    bottom: getPlumbPointAt(photo, photo.heightPx * (1 - END_INSET)),
+    top: getPlumbPointAt(photo, photo.heightPx * HANDLE_ROWS.top),
+    middle: getPlumbPointAt(photo, photo.heightPx * HANDLE_ROWS.middle),
+    bottom: getPlumbPointAt(photo, photo.heightPx * HANDLE_ROWS.bottom),
   };
 }
 

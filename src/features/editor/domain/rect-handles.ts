@@ -20,7 +20,7 @@ export function listRectHandles(rect: Rect, id: string | number, label: string):
       x: rect.x + anchor.x * rect.w,
       y: rect.y + anchor.y * rect.h,
     }),
-    hitRect: handleName === "centre" ? rect : undefined,
+    ...(handleName === "centre" && { kind: "area", hitRect: rect }),
   }));
 }
 

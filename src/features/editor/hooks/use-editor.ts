@@ -61,11 +61,12 @@ export function useEditor(
     ...target,
     ...usePhotoEdits(target.session.id, target.photo.id),
     units: useSetting("units"),
+    isSingleTool: singleToolId !== undefined,
     state,
     updateState: (changes: Partial<EditorState>) =>
       setState((current) => ({ ...current, ...changes })),
     selectTool,
-    finishTool: () => (singleToolId ? navigation.goBack() : selectTool("points")),
+    closeTool: () => (singleToolId ? navigation.goBack() : selectTool("points")),
     zoomToFit,
     zoomToPoint: (point: Point) => canvasRef.current?.zoomToPoint(point),
   };

@@ -48,5 +48,5 @@ export function usePhotoEdits(sessionId: string, photoId: string) {
     },
   };
 
-  return { editPhoto, history };
+  return { editPhoto, history, clearHistory: () => setHistory(EMPTY_HISTORY) };
 }

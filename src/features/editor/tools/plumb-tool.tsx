@@ -16,12 +16,16 @@ const MESSAGES: Readonly<Record<Photo["rollSource"], string>> = {
   user: "Tilts are measured from this line. Drag its middle to move it, or an end to turn it.",
 };
 
-function confirmPlumbLine(editor: Editor): void {
-  // Not an undo step: nothing on the photo changes.
-  updatePhoto(editor.session.id, editor.photo.id, (draft) => {
+/** Not an undo step, since nothing on the photo changes. */
+function markRollChecked({ session, photo }: Editor): void {
+  updatePhoto(session.id, photo.id, (draft) => {
     if (draft.rollSource === "unchecked") draft.rollSource = "user";
   });
-  editor.finishTool();
+}
+
+function confirmPlumbLine(editor: Editor): void {
+  markRollChecked(editor);
+  editor.closeTool();
 }
 
 function PlumbPanel({ editor }: EditorProps) {
@@ -30,12 +34,14 @@ function PlumbPanel({ editor }: EditorProps) {
     editor.editPhoto((draft) => Object.assign(draft, { rollDeg: 0, rollSource: "user" }));
   return (
     <ToolPanel message={MESSAGES[rollSource]}>
-      <PanelButton
-        variant="primary"
-        icon={Check}
-        label="Line is vertical"
-        onPress={() => confirmPlumbLine(editor)}
-      />
+      {!editor.isSingleTool && (
+        <PanelButton
+          variant="primary"
+          icon={Check}
+          label="Line is vertical"
+          onPress={() => confirmPlumbLine(editor)}
+        />
+      )}
       {rollDeg !== 0 && <PanelButton label="Reset to 0°" onPress={resetRoll} />}
     </ToolPanel>
   );
@@ -45,6 +51,7 @@ export const PLUMB_TOOL: EditorTool = {
   label: "Plumb",
   icon: SeparatorVertical,
   Panel: PlumbPanel,
+  acceptResult: markRollChecked,
   applyMove: movePlumbHandle,
   describeCanvas: (editor) => ({
     points: listPlumbHandles(editor.photo),

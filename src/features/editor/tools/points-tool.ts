@@ -10,7 +10,11 @@ import { evaluateSlot, findNeutralPhoto } from "../../../core/measure/session-re
 import type { MeasureResult } from "../../../core/measure/types";
 import type { Point } from "../../../core/model/primitives";
 import { toLandmarkPoint } from "../domain/canvas-points";
-import { createMarkerShapes, createPlumbShapes } from "../domain/editor-shapes";
+import {
+  createMarkerShapes,
+  createOutlineShapes,
+  createPlumbShapes,
+} from "../domain/editor-shapes";
 import {
   isOnMarker,
   listUnmatchedMarkers,
@@ -18,6 +22,7 @@ import {
   setLandmark,
   snapToMarker,
 } from "../domain/landmark-edits";
+import { listEditableMasks } from "../domain/mask-edits";
 import { getPointPrompt } from "../domain/point-prompt";
 import type { Editor } from "../hooks/use-editor";
 import { confirmPoint, placePoint, removePoint, reviewNextEstimate } from "./point-actions";
@@ -43,7 +48,7 @@ function handleTap(editor: Editor, position: Point | undefined, hitKey: string |
     editor.editPhoto((draft) => setLandmark(draft, prompt.key, position));
   } else if (isMarkerTap) {
     editor.updateState({ tappedMarker: position });
-  } else {
+  } else if (hitKey || !prompt) {
     editor.updateState({ selectedKey: hitKey, reviewKey: hitKey });
   }
 }
@@ -64,6 +69,7 @@ export const POINTS_TOOL: EditorTool = {
       readouts: results.map(toReadout),
       createShapes: (unitPx) => [
         ...createPlumbShapes(photo, unitPx, "dashed"),
+        ...listEditableMasks(photo).flatMap((rect) => createOutlineShapes(rect, unitPx, "dashed")),
         ...results.flatMap((result) => createMeasureShapes(result, photo, unitPx)),
         ...listUnmatchedMarkers(photo.markers, photo.landmarks).flatMap((marker) =>
           createMarkerShapes(marker, unitPx),

@@ -1,7 +1,6 @@
 import Ruler from "lucide-react-native/icons/ruler";
 import Trash from "lucide-react-native/icons/trash";
 import { IconButton } from "../../../components/icon-button";
-import { createLineShapes } from "../../../core/drawing/measure-shapes";
 import { OVERLAY_COLORS } from "../../../core/drawing/overlay-colors";
 import { createId } from "../../../core/ids";
 import { formatHeight, formatLength } from "../../../core/measure/format";
@@ -11,6 +10,7 @@ import type { Line } from "../../../core/model/photo";
 import type { Point } from "../../../core/model/primitives";
 import { PanelButton, ToolPanel } from "../components/tool-panel";
 import { createHandle, toHandleKey } from "../domain/canvas-points";
+import { createLabeledLineShapes } from "../domain/editor-shapes";
 import { estimateHeightLine } from "../domain/height-line";
 import {
   CALIBRATION_ID,
@@ -141,21 +141,20 @@ export const RULER_TOOL: EditorTool = {
     const { photo, units, state } = editor;
     const lines = listMeasuringLines(photo);
     const scalePxPerCm = computeScale(photo.calibration);
+    const formatLine = (line: Line) => formatLength(measureLine(line, scalePxPerCm), units);
     return {
       points: listLineHandles(photo),
       readouts: lines.map((line) => ({
         name: line.name,
-        value: formatLength(measureLine(line, scalePxPerCm), units),
+        value: formatLine(line),
         pointKeys: [toHandleKey(line.id, "a"), toHandleKey(line.id, "b")],
       })),
       createShapes: (unitPx) =>
-        lines.flatMap(({ id, a, b }) =>
-          createLineShapes(
-            [a, b],
-            OVERLAY_COLORS[id === CALIBRATION_ID ? "unflagged" : "ruler"],
-            unitPx,
-          ),
-        ),
+        lines.flatMap((line) => {
+          const color =
+            line.id === CALIBRATION_ID ? OVERLAY_COLORS.unflagged : OVERLAY_COLORS.ruler;
+          return createLabeledLineShapes(line, formatLine(line), color, unitPx);
+        }),
       onRemove: (key) => editor.editPhoto((draft) => removeLine(draft, key)),
       ...(state.pendingLine && describePendingLine(editor, state.pendingLine, drag?.position)),
     };

@@ -31,6 +31,8 @@ export interface EditorTool {
   readonly label: string;
   readonly icon: LucideIcon;
   readonly Panel: ComponentType<EditorProps>;
+  /** Called when the user declares the tool done, before it closes. */
+  acceptResult?(editor: Editor): void;
   /** Applies a drag or nudge to a draft of the photo, both to preview it and to store it. */
   applyMove?(draft: Photo, move: PointMove): void;
   /** `editor.photo` already includes `drag`. Without `onMove`, a move is stored by `applyMove`. */
