@@ -4,6 +4,7 @@ import { getLandmarkName, isCustomKey } from "../../../core/measure/landmarks";
 import { isAngleMetricKey } from "../../../core/measure/measures/survey-angles";
 import { evaluateSession } from "../../../core/measure/session-results";
 import type { Measure } from "../../../core/measure/types";
+import { readAngleSeries } from "../../video/domain/track-file";
 import type { CsvValue } from "./csv-format";
 import {
   type Columns,
@@ -112,4 +113,36 @@ export const LANDMARKS_TABLE = defineTable({
   },
 });
 
-export const CSV_TABLES = [MEASURES_TABLE, LANDMARKS_TABLE];
+async function readSampleRows({ session, files }: SessionSource) {
+  const completeVideos = session.videos.filter(({ status }) => status === "complete");
+  const rowsByVideo = await Promise.all(
+    completeVideos.map(async (video) =>
+      (await readAngleSeries(files, video)).flatMap(({ measure, runs }) =>
+        runs.flat().map((sample) => ({ video, measure, sample })),
+      ),
+    ),
+  );
+  return rowsByVideo.flat();
+}
+
+export const VIDEO_ANGLES_TABLE = defineTable({
+  title: "Video angles",
+  summary: "One row for each angle in each frame",
+  listRows: readSampleRows,
+  columns: {
+    video_id: ({ video }) => video.id,
+    view: ({ video }) => video.view,
+    measure_key: ({ measure }) => measure.key,
+    measure: ({ measure }, source) => getMeasureName(measure, source),
+    frame: ({ sample }) => sample.frameIndex + 1,
+    time_s: ({ sample }) => roundTo(sample.timeMs / 1000, 3),
+    angle_deg: ({ sample }) => sample.value,
+    raw_angle_deg: ({ sample }) => sample.rawValue,
+    speed_deg_per_s: ({ sample }) => roundTo(sample.speed, 1),
+    mode: ({ video }) => video.mode,
+    estimated: ({ sample }) => sample.estimated,
+  },
+  trailingColumns: VISIT_COLUMNS,
+});
+
+export const CSV_TABLES = [MEASURES_TABLE, LANDMARKS_TABLE, VIDEO_ANGLES_TABLE];

@@ -1,4 +1,5 @@
 import {
+  buildLandmarks,
   buildPhoto,
   buildSession,
   createMemoryServices,
@@ -6,7 +7,7 @@ import {
 } from "../../../../../test/support/builders";
 import { parseCsv } from "../../../../../test/support/csv";
 import { Codebook } from "../codebook";
-import { CSV_TABLES, LANDMARKS_TABLE, MEASURES_TABLE } from "../csv-tables";
+import { CSV_TABLES, LANDMARKS_TABLE, MEASURES_TABLE, VIDEO_ANGLES_TABLE } from "../csv-tables";
 import { listScopeSessions } from "../export-scope";
 import { BATCH_SIZE, writeCsvFiles } from "../write-csv-files";
 
@@ -109,6 +110,42 @@ describe("a calibrated photo", () => {
       unit: "cm",
     });
   });
+});
+
+test("a video gives a row for each frame in which its angle has a value", async () => {
+  // Facing right, the shin hangs straight, is lost, and then points backward.
+  const frames = [{ malleolus: [300, 900] }, {}, { malleolus: [100, 700] }].map(
+    (points, index) => ({
+      t: index * 100,
+      landmarks: buildLandmarks({ trochanter: [300, 500], knee: [300, 700], ...points }),
+    }),
+  );
+  await services.device.files.write("frames.json", JSON.stringify({ frames, truncated: false }));
+  const video = {
+    id: "video",
+    stepId: "step",
+    status: "complete",
+    mode: "green",
+    view: "right",
+    widthPx: 720,
+    heightPx: 1280,
+    durationMs: 300,
+    startMs: 0,
+    endMs: 300,
+    fps: 10,
+    angleKeys: ["knee_flexion"],
+    surveyAngles: [],
+    framesUri: "frames.json",
+    rollDeg: 0,
+    maskEnabled: true,
+    resultMasked: false,
+  };
+  await storeSession({ step: "video", photos: [], videos: [video] });
+
+  expect(await exportRows({ tables: [VIDEO_ANGLES_TABLE] })).toMatchObject([
+    { measure: "Knee flexion", frame: "1", time_s: "0", raw_angle_deg: "0", mode: "green" },
+    { measure: "Knee flexion", frame: "3", time_s: "0.2", raw_angle_deg: "90", mode: "green" },
+  ]);
 });
 
 describe("scope", () => {
