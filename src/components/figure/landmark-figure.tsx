@@ -16,11 +16,12 @@ import { STICKER_COLOR } from "./draw-stickers";
 import { toViewBox } from "./drawing";
 import { DrawingPaths } from "./drawing-paths";
 import { locateLandmarks } from "./figure";
-import { poseSlotFigure } from "./slot-figure";
+import { poseLandmarkFigure } from "./slot-figure";
 
 const STANDING_FRAME: Rect = { x: -48, y: -8, w: 96, h: 192 };
 const BENT_FRAME: Rect = { x: -34, y: -8, w: 68, h: 136 };
 const CHIN_HEIGHT_CM = 153;
+const CLOSE_UP_MAX_Y = 181;
 const HEAD_CLOSE_UP_CM = 36;
 const BODY_CLOSE_UP_CM = 60;
 const MARKER_COLORS = { active: "#E11D48", inactive: "#FFFFFF", outline: "#0A2029" };
@@ -28,8 +29,7 @@ const MARKER_COLORS = { active: "#E11D48", inactive: "#FFFFFF", outline: "#0A202
 /** A square around `point` that keeps enough of the body in view to show which side it is on. */
 function getCloseUpFrame(point: Point): Rect {
   const size = point.y > CHIN_HEIGHT_CM ? HEAD_CLOSE_UP_CM : BODY_CLOSE_UP_CM;
-  const highestY = STANDING_FRAME.y + STANDING_FRAME.h - size;
-  const y = clamp(point.y - size / 2, STANDING_FRAME.y, highestY);
+  const y = clamp(point.y - size / 2, STANDING_FRAME.y, CLOSE_UP_MAX_Y - size);
   return { x: point.x / 3 - size / 2, y, w: size, h: size };
 }
 
@@ -53,7 +53,7 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
     props;
   const palette = usePalette();
   const { drawing, positions } = useMemo(() => {
-    const figure = poseSlotFigure({ view }, cameraEnd);
+    const figure = poseLandmarkFigure(view, cameraEnd);
     const drawing = drawFigure(figure, createFigureStyle(palette));
     return { drawing, positions: locateLandmarks(figure) };
   }, [view, cameraEnd, palette]);

@@ -1,5 +1,7 @@
+import { isSideView } from "../../core/measure/body-frame";
 import type { PhotoSlot } from "../../core/measure/types";
 import type { Photo } from "../../core/model/photo";
+import type { PhotoView, Side } from "../../core/model/primitives";
 import { type Figure, mirrorPart, mirrorPose, poseBentFigure, poseFigure } from "./figure";
 import type { Pose } from "./pose";
 
@@ -74,13 +76,23 @@ const MOVEMENT_POSES: Readonly<Record<string, Omit<Pose, "form">>> = {
   ankle_plantarflexion: { leg: { angles: [26, 26], endAngle: -22 }, otherLeg: HANGING },
 };
 
+function poseSideFigure(view: Side, pose?: Omit<Pose, "form">): Figure {
+  const figure = poseFigure({ ...pose, form: "side" });
+  return view === "left" ? figure.map(mirrorPart) : figure;
+}
+
 /** Poses the figure as the camera should see the subject in `slot`. */
 export function poseSlotFigure(slot: FigureSlot, cameraEnd?: Photo["cameraEnd"]): Figure {
   const { view, movement, side, phase } = slot;
   if (view === "bend") return poseBentFigure(cameraEnd);
   const movementPose = movement && phase !== "neutral" ? MOVEMENT_POSES[movement] : undefined;
-  if (view === "right") return poseFigure({ ...movementPose, form: "side" });
-  if (view === "left") return poseFigure({ ...movementPose, form: "side" }).map(mirrorPart);
+  if (isSideView(view)) return poseSideFigure(view, movementPose);
   const pose: Pose = { ...movementPose, form: view === "back" ? "back" : "front" };
   return poseFigure(side === "right" ? mirrorPose(pose) : pose);
+}
+
+/** Poses the figure so that no landmark is covered: from the side, a hanging arm hides the hip. */
+export function poseLandmarkFigure(view: PhotoView, cameraEnd?: Photo["cameraEnd"]): Figure {
+  if (isSideView(view)) return poseSideFigure(view, { arm: { angles: [3, 115] } });
+  return poseSlotFigure({ view }, cameraEnd);
 }

@@ -18,7 +18,7 @@ function createCameraScene(height: number): Scene {
   return {
     pose: { form: "side" },
     props: [
-      { kind: "wall", x: -36 },
+      { kind: "wall", x: -52 },
       { kind: "camera", x: CAMERA_DISTANCE_CM, height },
     ],
   };
