@@ -8,7 +8,12 @@ export type ToolParamList = {
   DataExport: { subjectId?: string; sessionId?: string };
 };
 
-export const TOOL_ROUTES: Partial<Routes<ToolParamList>> = {
+export const TOOL_ROUTES: Routes<ToolParamList> = {
+  Goniometer: defineRoute(
+    "sessions/:sessionId/goniometer/:photoId",
+    async () =>
+      (await import("../../features/goniometer/screens/goniometer-screen")).GoniometerScreen,
+  ),
   SurveyEdit: defineRoute(
     "edit-survey/:surveyId?",
     async () =>
