@@ -42,4 +42,7 @@ export interface TextShape {
   readonly color: string;
 }
 
+/** The share of a text's width that lies to the left of each kind of anchor. */
+export const ANCHOR_SHARES = { start: 0, middle: 0.5, end: 1 } as const;
+
 export type Shape = PolylineShape | CircleShape | RectShape | TextShape;

@@ -74,5 +74,9 @@ export function renderGraphicsMarkup(drawing: Drawing, idPrefix: string): string
   const content = drawing.elements.map((element, index) =>
     renderGraphic(element, `${idPrefix}-${index}`),
   );
-  return renderTag("svg", { viewBox: `0 0 ${drawing.width} ${drawing.height}` }, content.join(""));
+  return renderTag(
+    "svg",
+    { viewBox: `0 0 ${drawing.width} ${drawing.height}`, preserveAspectRatio: "xMinYMin meet" },
+    content.join(""),
+  );
 }

@@ -1,6 +1,6 @@
-import { Circle, Polyline, Rect, Text } from "react-native-svg";
-import { FONT_FAMILIES } from "./font-families";
+import { Circle, Polyline, Rect } from "react-native-svg";
 import type { Shape } from "./shapes";
+import { SvgText } from "./svg-text";
 
 export function SvgShape({ shape }: { readonly shape: Shape }) {
   switch (shape.kind) {
@@ -32,18 +32,7 @@ export function SvgShape({ shape }: { readonly shape: Shape }) {
         />
       );
     case "text":
-      return (
-        <Text
-          x={shape.position.x}
-          y={shape.position.y}
-          textAnchor={shape.anchor}
-          fontFamily={FONT_FAMILIES[shape.font]}
-          fontSize={shape.fontSize}
-          fill={shape.color}
-        >
-          {shape.text}
-        </Text>
-      );
+      return <SvgText shape={shape} />;
   }
 }
 

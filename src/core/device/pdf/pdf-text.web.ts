@@ -1,4 +1,5 @@
 import type { jsPDF } from "jspdf";
+import { ANCHOR_SHARES, type TextShape } from "../../drawing/shapes";
 
 /** 288 dots per inch. */
 const PIXELS_PER_POINT = 4;
@@ -6,9 +7,6 @@ const PIXELS_PER_POINT = 4;
 // The extent of a rasterised line around its baseline, in ems.
 const ASCENT = 1.25;
 const DESCENT = 0.55;
-
-/** The share of a line's width that lies to the left of its anchor. */
-const ANCHOR_SHARES: Readonly<Record<string, number>> = { middle: 0.5, end: 1 };
 
 interface TextLine {
   readonly text: string;
@@ -56,7 +54,7 @@ export function drawTextLine(pdf: jsPDF, { textContent: text, style, dataset }: 
   const fontSize = parseFloat(style.fontSize);
   const baselineY = parseFloat(style.top);
   const getLeftX = (width: number) =>
-    parseFloat(style.left) - width * (ANCHOR_SHARES[dataset.anchor ?? ""] ?? 0);
+    parseFloat(style.left) - width * ANCHOR_SHARES[dataset.anchor as TextShape["anchor"]];
   pdf.setFont(fontFamily.replace(/,.*/, "")).setFontSize(fontSize).setTextColor(color);
 
   const { metadata } = pdf.getFont();

@@ -1,5 +1,5 @@
 import { type DrawingElement, transformElements } from "../../../core/drawing/drawing";
-import type { TextShape } from "../../../core/drawing/shapes";
+import { ANCHOR_SHARES, type TextShape } from "../../../core/drawing/shapes";
 import { wrapText } from "../../../core/drawing/text-wrap";
 import { CONTENT_WIDTH, PAPER_TEXT_STYLES, type PaperTextStyle, RULE_COLOR } from "./paper";
 
@@ -24,8 +24,6 @@ export interface TextOptions {
   readonly spaceBefore?: number;
 }
 
-const ALIGNMENT_SHARES = { start: 0, middle: 0.5, end: 1 };
-
 /** The distance from the middle of a line down to its baseline, in ems. */
 const BASELINE_OFFSET = 0.34;
 
@@ -37,7 +35,7 @@ export function createParagraphBlocks(text: string, options: TextOptions = {}): 
     ...font,
     kind: "text",
     position: {
-      x: width * ALIGNMENT_SHARES[align],
+      x: width * ANCHOR_SHARES[align],
       y: lineHeight / 2 + BASELINE_OFFSET * font.fontSize,
     },
     anchor: align,

@@ -40,10 +40,13 @@ function listContentBlocks({ title, subtitle, blocks }: ExportDocument): Block[]
 const createDisclaimerBlock = () =>
   stackBlocks([
     createRuleBlock(),
-    createTextBlock(DISCLAIMER, { style: "caption", spaceBefore: 5 }),
+    createTextBlock(DISCLAIMER, { style: "footnote", spaceBefore: 5 }),
   ]);
 
-function createFooterBlock({ title, subtitle }: ExportDocument, pageLabel: string): Block {
+function createFooterBlock(
+  { title, subtitle }: Pick<ExportDocument, "title" | "subtitle">,
+  pageLabel: string,
+): Block {
   // The title comes last, so that a right-to-left name cannot reorder the rest of the line.
   const width = CONTENT_WIDTH - PAGE_NUMBER_WIDTH;
   const row = combineBlocks([
@@ -56,6 +59,12 @@ function createFooterBlock({ title, subtitle }: ExportDocument, pageLabel: strin
 /** The height of a page that is not available to its content. */
 function measureFrame(header: Block, footer: Block): number {
   return header.height + footer.height + 2 * (PAGE_MARGIN + CONTENT_GAP);
+}
+
+/** The height that a page offers its blocks when the titles take one line of the footer. */
+export function measureContentHeight(branding: Branding, pageSize: Size): number {
+  const footer = createFooterBlock({ title: "", subtitle: "" }, "");
+  return pageSize.height - measureFrame(createHeaderBlock(branding), footer);
 }
 
 function composePage(size: Size, { header, content, footer }: PageParts): Drawing {

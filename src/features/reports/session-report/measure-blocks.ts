@@ -17,7 +17,8 @@ import { createStatusBlock } from "./status-block";
 /** The size on paper, in points, of one point of a drawing that is designed for the screen. */
 export const SCREEN_TO_PAPER_SCALE = 0.66;
 
-const VALUE_WIDTH = 54;
+const VALUE_WIDTH = 52;
+const TEXT_GAP = 6;
 
 function createValueRow({ name, valueText }: ReportMeasure["terms"][number], width: number): Block {
   return combineBlocks([
@@ -40,27 +41,50 @@ function createScaleBlock({ scaleResult, status }: ReportMeasure, width: number)
   };
 }
 
-/** The title with the status after it, or under it where they do not fit on one line. */
-function createTitleBlock({ title, status }: ReportMeasure, width: number): Block {
-  const text = createTextBlock(title, { style: "strong", width });
-  const pill = createStatusBlock(status);
-  const pillX = measureText(title, PAPER_TEXT_STYLES.strong) + 6;
-  if (pillX + pill.width > width) return stackBlocks([text, pill]);
-  return combineBlocks([{ block: text }, { block: pill, x: pillX, y: 0.8 }]);
+/** Lists the distinct conventions and caveats of `measures`. */
+function listFootnotes(measures: readonly ReportMeasure[]): string[] {
+  const texts = measures.flatMap(({ basisText, result }) => [
+    basisText && `${basisText}.`,
+    result.measure.caveat,
+  ]);
+  return [...new Set(texts.filter((text) => text !== undefined))];
 }
 
-function createMeasureBlock(measure: ReportMeasure, width: number): Block {
-  const { valueText, detailText, rangeText, terms } = measure;
-  const heading = combineBlocks([
-    { block: createTitleBlock(measure, width - VALUE_WIDTH), y: 2 },
+function createMeasureBlock(
+  measure: ReportMeasure,
+  footnotes: readonly string[],
+  width: number,
+): Block {
+  const { title, valueText, detailText, status, rangeText = "", terms } = measure;
+  const pill = createStatusBlock(status);
+  const pillX = width - VALUE_WIDTH - pill.width;
+  const titleRow = combineBlocks([
+    { block: createTextBlock(title, { style: "strong", width: pillX - TEXT_GAP }), y: 2 },
+    { block: pill, x: pillX, y: 2.5 },
     { block: createTextBlock(valueText, { style: "value", width, align: "end" }) },
   ]);
-  const detailSentence =
-    detailText && `${detailText.charAt(0).toUpperCase()}${detailText.slice(1)}.`;
-  const note = [detailSentence, rangeText].filter(Boolean).join(" ");
+
+  const references = listFootnotes([measure]).map((text) => `[${footnotes.indexOf(text) + 1}]`);
+  const rangeWidth = width - measureText(detailText, PAPER_TEXT_STYLES.label) - TEXT_GAP;
+  const rangeRow = combineBlocks([
+    {
+      block: createTextBlock([rangeText, ...references].join(" "), {
+        style: "caption",
+        width: rangeWidth,
+      }),
+    },
+    {
+      block: createTextBlock(detailText, {
+        style: "label",
+        width,
+        align: "end",
+        color: PAPER_PALETTE.text,
+      }),
+    },
+  ]);
   return stackBlocks([
-    heading,
-    ...(note ? [createTextBlock(note, { style: "caption", width })] : []),
+    titleRow,
+    rangeRow,
     createScaleBlock(measure, width),
     ...terms.map((term) => createValueRow(term, width)),
   ]);
@@ -68,8 +92,17 @@ function createMeasureBlock(measure: ReportMeasure, width: number): Block {
 
 /** Lists one block for each measure and ruler of `view`. */
 export function listMeasureBlocks({ measures, rulers }: ReportView, width: number): Block[] {
+  const footnotes = listFootnotes(measures);
   return [
-    ...measures.map((measure) => createMeasureBlock(measure, width)),
+    ...measures.map((measure) => createMeasureBlock(measure, footnotes, width)),
     ...rulers.map((ruler) => createValueRow(ruler, width)),
-  ].map((block) => ({ ...stackBlocks([block, createRuleBlock(3, width)]), spaceBefore: 3 }));
+  ].map((block) => stackBlocks([createRuleBlock(4, width), { ...block, spaceBefore: 4 }]));
+}
+
+/** Lists the numbered notes to which the measure blocks of `view` refer, and what was left out. */
+export function listFootnoteBlocks({ measures, notAssessedText }: ReportView): Block[] {
+  const notes = listFootnotes(measures).map((text, index) => `[${index + 1}] ${text}`);
+  return [notes.join(" "), notAssessedText ?? ""]
+    .filter(Boolean)
+    .map((text) => createTextBlock(text, { style: "caption", spaceBefore: 7 }));
 }

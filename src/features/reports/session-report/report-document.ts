@@ -11,6 +11,7 @@ import { listMeasurements } from "../../progress/domain/measurements";
 import { findPreviousMeasurements } from "../../progress/store/history-queries";
 import { createReport } from "../../results/domain/report";
 import type { ReportView } from "../../results/domain/report-view";
+import { createVideoBlocks } from "../../video/domain/video-blocks";
 import {
   type Block,
   createHeadingBlock,
@@ -20,6 +21,7 @@ import {
 import type { ExportContext } from "../domain/export-context";
 import type { ExportDocument } from "../domain/page-layout";
 import { createTableBlocks } from "../domain/table-blocks";
+import { listHandoutBlocks } from "./handout-blocks";
 import { createFactsBlock, listMotionBlocks, listSummaryBlocks } from "./summary-blocks";
 import { buildViewDocuments, createFileTitle } from "./view-documents";
 import { formatCount } from "../../../core/text/numbers";
@@ -91,6 +93,10 @@ export async function buildReportDocument(
 ): Promise<ExportDocument> {
   const { caption, summary, views, motionRows, skippedText } = createReport(session, context.units);
   const viewDocuments = await buildViewDocuments(context, session, subject);
+  const videoBlocks: Block[] = [];
+  for (const video of session.videos.filter(({ status }) => status === "complete")) {
+    videoBlocks.push(...(await createVideoBlocks(context.services, video)));
+  }
   return {
     fileTitle: createFileTitle(session, subject, "posture report"),
     title: subject.name,
@@ -102,8 +108,10 @@ export async function buildReportDocument(
       ...listMotionBlocks(motionRows),
       ...(await listChangeBlocks(context, session)),
       ...viewDocuments.flatMap(({ blocks }) => blocks),
+      ...videoBlocks,
       ...listExplanationBlocks(views),
       ...listConclusionBlocks(session.conclusion),
+      ...listHandoutBlocks(session.handoutExerciseIds),
     ],
   };
 }

@@ -3,21 +3,20 @@ import { toRect } from "../../../core/drawing/sizes";
 import type { Size } from "../../../core/model/primitives";
 import { annotatePhoto } from "../../results/domain/photo-annotation";
 import type { PhotographedView } from "../../results/domain/report-view";
-import {
-  type Block,
-  combineBlocks,
-  createHeadingBlock,
-  createTextBlock,
-  stackBlocks,
-} from "../domain/blocks";
+import { type Block, combineBlocks, createHeadingBlock, stackBlocks } from "../domain/blocks";
 import type { ExportContext } from "../domain/export-context";
-import { paginateBlocks } from "../domain/pagination";
-import { CONTENT_WIDTH, MAX_BLOCK_HEIGHT, PAPER_PALETTE } from "../domain/paper";
-import { listMeasureBlocks, SCREEN_TO_PAPER_SCALE } from "./measure-blocks";
+import { measureContentHeight } from "../domain/page-layout";
+import { measureStack, paginateBlocks } from "../domain/pagination";
+import { CONTENT_WIDTH, PAGE_SIZES, PAPER_PALETTE } from "../domain/paper";
+import { listFootnoteBlocks, listMeasureBlocks, SCREEN_TO_PAPER_SCALE } from "./measure-blocks";
 
 const COLUMN_WIDTH = 250;
 const SECOND_COLUMN_X = CONTENT_WIDTH - COLUMN_WIDTH;
-const MIN_PHOTO_HEIGHT = 280;
+const MAX_MEASURE_GAP = 22;
+
+// The room that a view's heading and footnotes need on a whole page and on half a page.
+const PAGE_RESERVE = 80;
+const HALF_PAGE_RESERVE = 60;
 
 /** Keeps a four-view report under 2 MB. */
 const MAX_PHOTO_SIDE_PX = 1500;
@@ -47,6 +46,13 @@ async function createPhotoBlock(
   return { height: size.height, elements: transformElements([...elements, ...shapes], { scale }) };
 }
 
+/** Stacks `blocks` with gaps as wide as `maxHeight` allows. */
+function spreadBlocks(blocks: readonly Block[], maxHeight: number): Block {
+  const freeHeight = blocks.reduce((height, block) => height - block.height, maxHeight);
+  const spaceBefore = Math.min(MAX_MEASURE_GAP, freeHeight / (blocks.length - 1));
+  return stackBlocks(blocks.map((block) => ({ ...block, spaceBefore })));
+}
+
 function arrangeInTwoColumns(blocks: readonly Block[]): Block[] {
   return Array.from({ length: Math.ceil(blocks.length / 2) }, (_, rowIndex) => {
     const rowBlocks = blocks.slice(2 * rowIndex, 2 * rowIndex + 2);
@@ -63,28 +69,22 @@ export async function listViewBlocks(
   sessionId: string,
   view: PhotographedView,
 ): Promise<Block[]> {
+  const contentHeight = measureContentHeight(context.branding, PAGE_SIZES[context.units]);
+  const maxHeight = contentHeight - PAGE_RESERVE;
   const measureBlocks = listMeasureBlocks(view, COLUMN_WIDTH);
-  const [besideBlocks = []] = paginateBlocks(measureBlocks, MAX_BLOCK_HEIGHT);
-  const measureColumn = stackBlocks(besideBlocks);
-  const photoSize = {
-    width: COLUMN_WIDTH,
-    height: Math.max(measureColumn.height, MIN_PHOTO_HEIGHT),
-  };
-  const photo = await createPhotoBlock(context, sessionId, view, photoSize);
+  const [besideBlocks = []] = paginateBlocks(measureBlocks, maxHeight);
 
-  const caveats = new Set(view.measures.map(({ result }) => result.measure.caveat));
-  const notes = [...caveats].flatMap((caveat) => {
-    const titles = view.measures
-      .filter(({ result }) => result.measure.caveat === caveat)
-      .map(({ title }) => title);
-    return caveat ? `${titles.join(", ")}: ${caveat}` : [];
-  });
-  if (view.notAssessedText) notes.push(view.notAssessedText);
+  // Two views share a page where their measures allow that.
+  const halfPageHeight = contentHeight / 2 - HALF_PAGE_RESERVE;
+  const fitsHalfPage = measureStack(besideBlocks) <= halfPageHeight;
+  const measureColumn = spreadBlocks(besideBlocks, fitsHalfPage ? halfPageHeight : maxHeight);
+  const height = Math.max(measureColumn.height, halfPageHeight);
+  const photo = await createPhotoBlock(context, sessionId, view, { width: COLUMN_WIDTH, height });
 
   return [
     createHeadingBlock(view.slot.title),
     combineBlocks([{ block: photo }, { block: measureColumn, x: SECOND_COLUMN_X }]),
     ...arrangeInTwoColumns(measureBlocks.slice(besideBlocks.length)),
-    ...notes.map((note) => createTextBlock(note, { style: "caption", spaceBefore: 6 })),
+    ...listFootnoteBlocks(view),
   ];
 }

@@ -16,7 +16,8 @@ interface MeasureCardProps {
 }
 
 export function MeasureCard({ measure, change }: MeasureCardProps) {
-  const { title, valueText, detailText, status, scaleResult, rangeText, terms } = measure;
+  const { title, valueText, detailText, status, scaleResult, rangeText, basisText, terms } =
+    measure;
   const { description, caveat } = measure.result.measure;
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -42,9 +43,9 @@ export function MeasureCard({ measure, change }: MeasureCardProps) {
       <ChangeNote change={change} />
       {terms.length > 0 && <ValueList items={terms} />}
       <Column>
-        {rangeText ? <Text variant="caption">{rangeText}</Text> : null}
+        {rangeText ? <Text variant="label">{rangeText}</Text> : null}
         <Text variant="caption" tone="muted">
-          {description}
+          {description} {basisText && `${basisText}.`}
         </Text>
         {caveat ? <Text variant="caption">{caveat}</Text> : null}
       </Column>

@@ -15,8 +15,9 @@ import { OVERLAY_COLORS } from "../../../core/drawing/overlay-colors";
 import type { Shape } from "../../../core/drawing/shapes";
 import { getMidpoint } from "../../../core/measure/geometry";
 import { createPointLookup } from "../../../core/measure/landmarks";
+import type { MeasureOverlay } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
-import type { Rect, Size } from "../../../core/model/primitives";
+import type { Point, Rect, Size } from "../../../core/model/primitives";
 import { getPlumbPointAt } from "../../../core/measure/plumb-line";
 import { framePhoto } from "./photo-framing";
 import type { ReportMeasure } from "./report-measure";
@@ -55,16 +56,26 @@ function createPlumbShapes(photo: Photo, frame: Size, transform: Transform): Sha
   return ends ? createLineShapes(ends, OVERLAY_COLORS.unflagged, 0.7, "thin") : [];
 }
 
+/** The vertex of an angle, the middle of a leaning segment, or else any point of the overlay. */
+function listLabelAnchors({ path, reference }: MeasureOverlay, photo: Photo): Point[] {
+  const points = path.map(createPointLookup(photo.landmarks));
+  const [first, second] = points;
+  if (second && points.length === 3) return [second];
+  if (first && second && points.length === 2 && reference === "vertical") {
+    return [getMidpoint(first, second)];
+  }
+  return points;
+}
+
 function createMeasureLabel(
   { result, title, valueText, status }: ReportMeasure,
   photo: Photo,
 ): PhotoLabel {
-  const points = result.measure.overlay.path.map(createPointLookup(photo.landmarks));
   return {
     title: status.estimated ? `${title} (estimated)` : title,
     value: valueText,
     color: getResultColor(status),
-    anchors: points.length === 3 ? points.slice(1, 2) : points,
+    anchors: listLabelAnchors(result.measure.overlay, photo),
   };
 }
 

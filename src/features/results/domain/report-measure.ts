@@ -33,8 +33,10 @@ export interface ReportMeasure {
   readonly status: ResultStatus;
   /** What the graduated scale shows. */
   readonly scaleResult: MeasureResult;
-  /** The range on the scale and its basis. Absent when the measure has no range. */
+  /** The range on the scale. Absent when the measure has none. */
   readonly rangeText?: string;
+  /** Present when the range is not an established one. */
+  readonly basisText?: string;
   readonly terms: readonly { readonly name: string; readonly valueText: string }[];
 }
 
@@ -63,15 +65,15 @@ function describeRange(result: MeasureResult, isProportion: boolean): string | u
   const sentences = [
     grading && `${grading.measure.name}: ${formatResultValue(grading)}`,
     `${isProportion ? "Golden band" : "Normal"}: ${formatRange(bands.normal, unit)}`,
-    !isProportion && BASIS_LABELS[bands.basis],
   ];
-  return `${sentences.filter(Boolean).join(". ")}.`;
+  return sentences.filter(Boolean).join(". ");
 }
 
 export function createReportMeasure(result: MeasureResult, units: UnitSystem): ReportMeasure {
   const { measure } = result;
   const isProportion = measure === GOLDEN_RATIO;
   const scaleResult = result.grading ?? result;
+  const { bands } = scaleResult.measure;
   const lengthText = measure.computeLength && formatLength(result.lengthCm, units);
   return {
     result,
@@ -81,6 +83,7 @@ export function createReportMeasure(result: MeasureResult, units: UnitSystem): R
     status: isProportion ? createProportionStatus(scaleResult) : createStatus(result),
     scaleResult,
     rangeText: describeRange(result, isProportion),
+    basisText: bands && !isProportion ? BASIS_LABELS[bands.basis] : undefined,
     terms: result.terms.map(({ name, value }) => ({
       name,
       valueText: formatValue(value, measure.unit),

@@ -25,6 +25,8 @@ export interface ReportSummary {
 
 type LocatedMeasure = ReportMeasure & Pick<ReportView, "slot">;
 
+const SIDE_LABELS = { left: "Left", right: "Right" };
+
 const ESTIMATE_NOTE =
   "Values that read “estimated” rest on points that were placed automatically and have not been checked.";
 
@@ -43,8 +45,9 @@ function compareWorstFirst(a: ReportMeasure, b: ReportMeasure): number {
   );
 }
 
-function describeEvidence({ slot, result, title, valueText, status }: LocatedMeasure): string {
-  const location = result.measure.side ? title : slot.title;
+function describeEvidence({ slot, result, valueText, status }: LocatedMeasure): string {
+  const { side } = result.measure;
+  const location = side ? SIDE_LABELS[side] : slot.title;
   const words = [valueText, describeDirection(result), status.estimated && "(estimated)"];
   return `${location}: ${words.filter(Boolean).join(" ")}`;
 }

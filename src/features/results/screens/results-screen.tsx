@@ -5,9 +5,12 @@ import { canCompleteSession } from "../../../core/measure/session-results";
 import type { Session } from "../../../core/model/session";
 import type { Subject } from "../../../core/model/subject";
 import { DISCLAIMER } from "../../../core/text/disclaimer";
+import { SuggestedExercises } from "../../exercises/components/suggested-exercises";
 import { useSessionChanges } from "../../progress/hooks/use-session-changes";
 import { SessionLoader } from "../../sessions/components/session-loader";
 import { useSetting } from "../../settings/store/settings-store";
+import { useSubject } from "../../subjects/hooks/use-subject";
+import { VideoSummary } from "../../video/components/video-summary";
 import { VisitDetails } from "../../visits/components/visit-details";
 import { ConclusionEditor } from "../components/conclusion-editor";
 import { IncompleteNotice } from "../components/incomplete-notice";
@@ -15,8 +18,15 @@ import { MotionTable } from "../components/motion-table";
 import { ResultsActionBar } from "../components/results-action-bar";
 import { SessionLinks } from "../components/session-links";
 import { SummaryCard } from "../components/summary-card";
-import { ViewBrowser } from "../components/view-browser";
+import { ViewResults } from "../components/view-results";
+import { ViewScroller } from "../components/view-scroller";
 import { createReport } from "../domain/report";
+
+/** Follows the stored subject, whose routine the section can change. */
+function SessionExercises({ session }: { readonly session: Session }) {
+  const { data: subject } = useSubject(session.subjectId);
+  return subject && <SuggestedExercises session={session} subject={subject} />;
+}
 
 function Results({ session, subject }: { readonly session: Session; readonly subject: Subject }) {
   const { caption, summary, views, motionRows, skippedText } = createReport(
@@ -30,6 +40,13 @@ function Results({ session, subject }: { readonly session: Session; readonly sub
     slot.measures.flatMap((measure) => getChange(measure, slot.view) ?? []),
   );
 
+  const overview = (
+    <>
+      {!canComplete && <IncompleteNotice sessionId={session.id} views={views} />}
+      {summary && <SummaryCard summary={summary} />}
+      {motionRows.length > 0 && <MotionTable rows={motionRows} />}
+    </>
+  );
   const actionBar = (
     <ResultsActionBar
       session={session}
@@ -39,18 +56,32 @@ function Results({ session, subject }: { readonly session: Session; readonly sub
     />
   );
   return (
-    <Screen wide title="Results" subtitle={`${subject.name} · ${caption}`} actionBar={actionBar}>
-      {!canComplete && <IncompleteNotice sessionId={session.id} views={views} />}
-      {summary && <SummaryCard summary={summary} />}
-      {motionRows.length > 0 && <MotionTable rows={motionRows} />}
-      <ViewBrowser sessionId={session.id} views={views} getChange={getChange} />
-      {skippedText ? <Text tone="muted">{skippedText}</Text> : null}
-      <ConclusionEditor session={session} write={conclusionWrite} />
-      <VisitDetails session={session} />
-      <SessionLinks session={session} previousSessionId={firstChange?.before.session.id} />
-      <Text variant="caption" tone="muted" centered>
-        {DISCLAIMER}
-      </Text>
+    <Screen
+      wide
+      scrollable={false}
+      title="Results"
+      subtitle={`${subject.name} · ${caption}`}
+      actionBar={actionBar}
+    >
+      <ViewScroller
+        views={views}
+        overview={overview}
+        renderView={(view) => (
+          <ViewResults sessionId={session.id} view={view} getChange={getChange} />
+        )}
+      >
+        {session.videos.map((video) => (
+          <VideoSummary key={video.id} session={session} video={video} />
+        ))}
+        {skippedText ? <Text tone="muted">{skippedText}</Text> : null}
+        <ConclusionEditor session={session} write={conclusionWrite} />
+        <VisitDetails session={session} />
+        <SessionExercises session={session} />
+        <SessionLinks session={session} previousSessionId={firstChange?.before.session.id} />
+        <Text variant="caption" tone="muted" centered>
+          {DISCLAIMER}
+        </Text>
+      </ViewScroller>
     </Screen>
   );
 }
