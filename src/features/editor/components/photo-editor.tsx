@@ -2,6 +2,9 @@ import { useRef } from "react";
 import { Button } from "../../../components/button";
 import { Screen } from "../../../components/screen";
 import { listSlots } from "../../../core/measure/slots";
+import { PlacementStatus } from "../../placement/components/placement-status";
+import { useFaceDetection } from "../../placement/hooks/use-face-detection";
+import { usePlacement } from "../../placement/hooks/use-placement";
 import { type EditorTarget, type ToolId, useEditor } from "../hooks/use-editor";
 import { EDITOR_TOOLS } from "../tools/editor-tools";
 import { EditorActions } from "./editor-actions";
@@ -16,6 +19,10 @@ function getSubtitle({ session, subject, photo, slot }: EditorTarget): string {
   return `Photo ${slotIds.indexOf(slot.id) + 1} of ${slotIds.length} · ${subject.name}`;
 }
 
+function PlacementNotice({ session, photo, slot }: EditorTarget) {
+  return <PlacementStatus placement={usePlacement(session, photo, slot)} />;
+}
+
 export function PhotoEditor({
   singleToolId,
   ...target
@@ -23,6 +30,7 @@ export function PhotoEditor({
   const canvasRef = useRef<CanvasHandle>(null);
   const editor = useEditor(target, singleToolId, canvasRef);
   const { Panel, acceptResult } = EDITOR_TOOLS[editor.state.toolId];
+  useFaceDetection(target.session.id, target.photo, singleToolId === "mask");
 
   function finishSingleTool() {
     acceptResult?.(editor);
@@ -47,7 +55,7 @@ export function PhotoEditor({
       <EditorStage
         editor={editor}
         canvasRef={canvasRef}
-        notice={null}
+        notice={!singleToolId && <PlacementNotice {...target} />}
         tabs={!singleToolId && <ToolTabs editor={editor} />}
         panel={<Panel editor={editor} />}
       />
