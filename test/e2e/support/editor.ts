@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 import { getLandmarkName } from "../../../src/core/measure/landmarks";
+import { storeSampleSession, storeSubject } from "../../support/builders";
 import { pressButton } from "./actions";
+import { seedStorage } from "./browser-storage";
 
 // Points are `{ x, y }` in image pixels unless named `pagePoint`. `input` is "mouse" or "touch".
 
@@ -68,9 +70,14 @@ export function confirmPlumbLine(page) {
   return pressButton(page, "Line is vertical");
 }
 
+/** The name of the landmark that the editor asks for, or its summary. */
+export function getPrompt(page) {
+  return page.getByRole("region", { name: "Points" }).getByRole("heading");
+}
+
 /** Places each landmark that the editor asks for, until it asks for none of `pointsByKey`. */
 export async function placeLandmarks(page, pointsByKey, input = "mouse") {
-  const prompt = page.getByRole("region", { name: "Points" }).getByRole("heading");
+  const prompt = getPrompt(page);
   for (;;) {
     const name = await prompt.textContent();
     const key = Object.keys(pointsByKey).find((candidate) => getLandmarkName(candidate) === name);
@@ -78,4 +85,40 @@ export async function placeLandmarks(page, pointsByKey, input = "mouse") {
     await tapImagePoint(page, pointsByKey[key], input);
     await expect(prompt).not.toHaveText(name);
   }
+}
+
+export function selectTool(page, name) {
+  return page.getByRole("tab", { name, exact: true }).click();
+}
+
+export function getLiveValues(page) {
+  return page.getByRole("group", { name: "Live values" });
+}
+
+export async function expectPointAt(page, label, { x, y }, tolerancePx = 1) {
+  await expect
+    .poll(async () => {
+      const position = await readPointPosition(page, label);
+      return Math.hypot(position.x - x, position.y - y);
+    }, `distance of "${label}" from (${x}, ${y})`)
+    .toBeLessThan(tolerancePx);
+}
+
+/**
+ * Opens the editor on a draft that has one sample photo, with its true landmarks unless `photo`
+ * overrides them. Other `options` go to `storeSampleSession`.
+ */
+export async function openEditor(page, { view = "front", photo, query = "", ...options } = {}) {
+  const session = await seedStorage(page, async (services) =>
+    storeSampleSession(services, (await storeSubject(services)).id, {
+      status: "draft",
+      slotIds: [view],
+      editSession(draft) {
+        draft.skippedTaskIds = [];
+        Object.assign(draft.photos[0], photo);
+      },
+      ...options,
+    }),
+  );
+  await page.goto(`/sessions/${session.id}/photos/${session.photos[0].id}${query}`);
 }
