@@ -1,7 +1,9 @@
+import type { Point } from "../../core/model/primitives";
 import type { Palette } from "../../theme/palettes";
 import type { Material } from "./anatomy/types";
 import type { Drawing, DrawingPath } from "./drawing";
 import type { Figure, PosedPart } from "./figure";
+import type { Transform } from "./skeleton";
 
 export interface FigureStyle {
   readonly fills: Readonly<Record<Material, string>>;
@@ -32,7 +34,19 @@ export function createFigureStyle(palette: Palette): FigureStyle {
   };
 }
 
-function drawPart({ part, transform, isFar }: PosedPart, style: FigureStyle) {
+/** A part's outline, contour and features share most of their point objects. */
+function memoizeTransform(transform: Transform): Transform {
+  const posedPoints = new Map<Point, Point>();
+  return (point) => {
+    const posedPoint = posedPoints.get(point) ?? transform(point);
+    posedPoints.set(point, posedPoint);
+    return posedPoint;
+  };
+}
+
+function drawPart(posedPart: PosedPart, style: FigureStyle) {
+  const { part, isFar } = posedPart;
+  const transform = memoizeTransform(posedPart.transform);
   const fills = isFar ? { ...style.fills, ...style.farFills } : style.fills;
   // The fill covers the inner half of this stroke.
   const edgeStroke = { stroke: style.outlineColor, strokeWidth: 2 * style.outlineWidth };

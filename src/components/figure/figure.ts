@@ -6,7 +6,13 @@ import { BACK_ANATOMY, FRONT_ANATOMY } from "./anatomy/frontal";
 import { SIDE_ANATOMY } from "./anatomy/side";
 import type { BodyPart } from "./anatomy/types";
 import { mirrorPoint, toPoint } from "./curves";
-import type { ArmPose, LegPose, Pose } from "./pose";
+import {
+  type ArmPose,
+  type LegPose,
+  type Pose,
+  RELAXED_FRONTAL_ARM,
+  RELAXED_SIDE_ARM,
+} from "./pose";
 import {
   createArmTransform,
   createLegTransform,
@@ -28,8 +34,6 @@ export interface PosedPart {
 export type Figure = readonly PosedPart[];
 
 const ANATOMIES = { front: FRONT_ANATOMY, back: BACK_ANATOMY, side: SIDE_ANATOMY };
-const RELAXED_SIDE_ARM: ArmPose = { angles: [-1, 7] };
-const RELAXED_FRONTAL_ARM: ArmPose = { angles: [9, 8] };
 
 function poseArm(pose: Pose, armPose?: ArmPose): PosedPart {
   const { arms, shoulderX } = ANATOMIES[pose.form];
@@ -88,9 +92,10 @@ export function poseFigure(pose: Pose): Figure {
   const { arm, leg, otherArm, otherLeg } = poseLimbs(pose);
   const trunk = { part: anatomy.trunk, transform: createTrunkTransform(pose) };
   const head = { part: anatomy.head, transform: createTrunkTransform(pose, Infinity) };
-  return pose.form === "side"
-    ? [otherArm, otherLeg, trunk, head, leg, arm]
-    : [trunk, otherLeg, leg, head, otherArm, arm];
+  if (pose.form !== "side") return [trunk, otherLeg, leg, head, otherArm, arm];
+  // A far limb without a pose of its own is hidden by the near one.
+  const farLimbs = [pose.otherArm && otherArm, pose.otherLeg && otherLeg];
+  return [...farLimbs.filter((limb) => limb !== undefined), trunk, head, leg, arm];
 }
 
 /** The forward bend test as the camera sees it from `cameraEnd`. */

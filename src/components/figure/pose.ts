@@ -44,3 +44,8 @@ export interface Pose {
   readonly otherArm?: ArmPose;
   readonly otherLeg?: LegPose;
 }
+
+export const VERTICAL_LIMB: LimbPose = { angles: [0, 0] };
+export const RELAXED_SIDE_ARM: ArmPose = { angles: [-1, 7] };
+export const RELAXED_FRONTAL_ARM: ArmPose = { angles: [9, 8] };
+export const FRONTAL_HAND_ON_HIP: ArmPose = { angles: [42, -45] };

@@ -3,11 +3,10 @@ import type { PhotoSlot } from "../../core/measure/types";
 import type { Photo } from "../../core/model/photo";
 import type { PhotoView, Side } from "../../core/model/primitives";
 import { type Figure, mirrorPart, mirrorPose, poseBentFigure, poseFigure } from "./figure";
-import type { Pose } from "./pose";
+import { FRONTAL_HAND_ON_HIP, type Pose, RELAXED_FRONTAL_ARM, VERTICAL_LIMB } from "./pose";
 
 export type FigureSlot = Pick<PhotoSlot, "view" | "movement" | "side" | "phase">;
 
-const HANGING = { angles: [0, 0] } as const;
 const HOLDING_SUPPORT = { angles: [40, 85], hand: "fist" } as const;
 
 /** End positions by `Movement` key. A front-view limb movement is written for the left side. */
@@ -16,17 +15,17 @@ const MOVEMENT_POSES: Readonly<Record<string, Omit<Pose, "form">>> = {
   neck_extension: { neck: -22, head: -23 },
   neck_bend_right: { neck: -24, head: -14 },
   neck_bend_left: { neck: 24, head: 14 },
-  shoulder_flexion: { arm: { angles: [172, 174] }, otherArm: HANGING },
-  shoulder_extension: { arm: { angles: [-60, -58] }, otherArm: HANGING },
-  shoulder_abduction: { arm: { angles: [155, 158], hand: "flat" }, otherArm: { angles: [9, 8] } },
-  elbow_flexion: { arm: { angles: [8, 150] }, otherArm: HANGING },
-  elbow_extension: { arm: { angles: [25, 25] }, otherArm: HANGING },
+  shoulder_flexion: { arm: { angles: [172, 174] }, otherArm: VERTICAL_LIMB },
+  shoulder_extension: { arm: { angles: [-60, -58] }, otherArm: VERTICAL_LIMB },
+  shoulder_abduction: { arm: { angles: [155, 158], hand: "flat" }, otherArm: RELAXED_FRONTAL_ARM },
+  elbow_flexion: { arm: { angles: [8, 150] }, otherArm: VERTICAL_LIMB },
+  elbow_extension: { arm: { angles: [25, 25] }, otherArm: VERTICAL_LIMB },
   trunk_flexion: {
     hip: [-10, 90.3],
     pelvis: 55,
     lumbar: 30,
     thoracic: 18,
-    arm: HANGING,
+    arm: VERTICAL_LIMB,
     leg: { angles: [7, 7] },
   },
   trunk_extension: {
@@ -53,27 +52,27 @@ const MOVEMENT_POSES: Readonly<Record<string, Omit<Pose, "form">>> = {
     arm: { angles: [-22, -10] },
     otherArm: { angles: [70, 105], hand: "fist" },
     leg: { angles: [115, 0], endAngle: -15 },
-    otherLeg: HANGING,
+    otherLeg: VERTICAL_LIMB,
   },
   hip_extension: {
     arm: HOLDING_SUPPORT,
     leg: { angles: [-20, -20], endAngle: -12 },
-    otherLeg: HANGING,
+    otherLeg: VERTICAL_LIMB,
   },
   hip_abduction: {
-    arm: { angles: [42, -45] },
+    arm: FRONTAL_HAND_ON_HIP,
     otherArm: { angles: [25, 60], hand: "fist" },
     leg: { angles: [40, 40], endAngle: 40 },
-    otherLeg: HANGING,
+    otherLeg: VERTICAL_LIMB,
   },
   knee_flexion: {
     arm: HOLDING_SUPPORT,
     leg: { angles: [-4, -128], endAngle: -150 },
-    otherLeg: HANGING,
+    otherLeg: VERTICAL_LIMB,
   },
   knee_extension: { arm: HOLDING_SUPPORT },
-  ankle_dorsiflexion: { leg: { angles: [18, 18], endAngle: 38 }, otherLeg: HANGING },
-  ankle_plantarflexion: { leg: { angles: [26, 26], endAngle: -22 }, otherLeg: HANGING },
+  ankle_dorsiflexion: { leg: { angles: [18, 18], endAngle: 38 }, otherLeg: VERTICAL_LIMB },
+  ankle_plantarflexion: { leg: { angles: [26, 26], endAngle: -22 }, otherLeg: VERTICAL_LIMB },
 };
 
 function poseSideFigure(view: Side, pose?: Omit<Pose, "form">): Figure {

@@ -6,7 +6,7 @@ import type { BodyPart } from "./types";
 
 const BACK = traceSymmetricOutline(`0,110.2 3,110.5 7.5,110.8 12.5,108.6 17,104.2 20.6,100.6
   21,94 14,87 0,84`);
-const PELVIS = traceSymmetricOutline("0,101.6 6,102.4 12.6,100.2 16.4,94 16.7,87 8,82.5 0,81.5");
+const PELVIS = traceSymmetricOutline("0,101.6 6,102.4 12.6,100.2 16.2,94 15.6,87 8,82.5 0,81.5");
 const CROWN = traceSymmetricOutline(`0,99 4.6,97.2 7.3,92.5 7.7,89.6 8.9,89 8.7,86 7.2,85 4.8,80.6
   1.4,79 0,77.8`);
 
@@ -23,7 +23,7 @@ export const BENT_BACK: BodyPart = {
 
 export const BENT_PELVIS: BodyPart = {
   outline: PELVIS,
-  contour: PELVIS,
+  contour: [...PELVIS, ...PELVIS.slice(0, 1)],
   features: [{ material: "shorts", points: PELVIS }],
   landmarks: {},
 };

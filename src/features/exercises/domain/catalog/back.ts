@@ -1,8 +1,8 @@
+import { RELAXED_FRONTAL_ARM } from "../../../../components/figure/pose";
 import type { Exercise } from "../exercise";
 import {
   ALL_FOURS,
   CHAIR,
-  FRONT_HANGING_ARM,
   KNEELING_LEG,
   MAT,
   plantFoot,
@@ -58,9 +58,14 @@ export const BACK_EXERCISES: readonly Exercise[] = [
     caution: "Use a chair that cannot tip. With osteoporosis, ask a clinician first.",
     illustration: {
       start: { ...SEATED, thoracic: 8, arm: { angles: [-18, 122], endAngle: 180, hand: "flat" } },
-      end: { thoracic: -28, neck: -2, arm: { angles: [14, 154], endAngle: 214, hand: "flat" } },
+      end: {
+        lumbar: -4,
+        thoracic: -32,
+        neck: -2,
+        arm: { angles: [22, 162], endAngle: 222, hand: "flat" },
+      },
       props: [CHAIR],
-      arrows: ["6,146 -12,148 -29,140"],
+      arrows: ["2,145 -17,146 -35,136"],
     },
   },
   {
@@ -164,7 +169,7 @@ export const BACK_EXERCISES: readonly Exercise[] = [
       start: {
         form: "front",
         arm: { angles: [166, 176], hand: "flat" },
-        otherArm: FRONT_HANGING_ARM,
+        otherArm: RELAXED_FRONTAL_ARM,
       },
       end: {
         lumbar: -16,

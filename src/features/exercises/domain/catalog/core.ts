@@ -11,7 +11,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
     goal: "correction",
     purpose: "Teaches the belly muscles to tip the pelvis back and soften a deep hollow.",
     steps: [
-      "Lie on your back with the knees bent and the hands on the hip bones.",
+      "Lie on your back with the knees bent and the hands on the thighs.",
       "Breathe out and press the low back into the mat.",
       "Hold for 5 seconds, then let the hollow return.",
     ],

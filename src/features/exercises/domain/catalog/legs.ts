@@ -1,13 +1,12 @@
+import { FRONTAL_HAND_ON_HIP, VERTICAL_LIMB } from "../../../../components/figure/pose";
 import type { Exercise } from "../exercise";
 import {
   CHAIR,
-  FRONT_HAND_ON_HIP,
   KNEELING_LEG,
   MAT,
   plantFoot,
   pressWall,
   SIDE_HAND_ON_HIP,
-  STRAIGHT_LEG,
   SUPINE,
 } from "./positions";
 
@@ -118,9 +117,9 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     illustration: {
       start: {
         form: "front",
-        arm: FRONT_HAND_ON_HIP,
+        arm: FRONTAL_HAND_ON_HIP,
         otherArm: pressWall(56, 126),
-        otherLeg: STRAIGHT_LEG,
+        otherLeg: VERTICAL_LIMB,
       },
       end: { leg: { angles: [30, 30], endAngle: 30 } },
       props: [{ kind: "wall", x: -56 }],
@@ -142,7 +141,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     frequency: "3 days a week",
     caution: "Clear the floor first, and stay near a support.",
     illustration: {
-      start: { form: "front", hip: [0, 90.9], arm: FRONT_HAND_ON_HIP, leg: plantFoot(11) },
+      start: { form: "front", hip: [0, 90.9], arm: FRONTAL_HAND_ON_HIP, leg: plantFoot(11) },
       end: { hip: [16, 88.8], leg: plantFoot(43), otherLeg: plantFoot(11) },
       props: [{ kind: "band", from: "thigh", to: "otherThigh" }],
       arrows: ["50,38 70,38"],
@@ -166,9 +165,9 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
       start: {
         form: "front",
         arm: pressWall(70, 130),
-        otherArm: FRONT_HAND_ON_HIP,
+        otherArm: FRONTAL_HAND_ON_HIP,
         leg: { angles: [22, 22], endAngle: 22 },
-        otherLeg: STRAIGHT_LEG,
+        otherLeg: VERTICAL_LIMB,
       },
       end: { leg: { angles: [-5, -5] } },
       props: [
@@ -214,7 +213,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "Loop a towel round the ankle if you cannot reach it without arching.",
     illustration: {
-      start: { form: "side", otherArm: pressWall(48, 130), otherLeg: STRAIGHT_LEG },
+      start: { form: "side", otherArm: pressWall(48, 130), otherLeg: VERTICAL_LIMB },
       end: {
         arm: { target: [-25, 94], endAngle: -10, hand: "fist" },
         leg: { angles: [-8, -152], endAngle: -200 },

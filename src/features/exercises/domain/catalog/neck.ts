@@ -1,5 +1,6 @@
+import { RELAXED_FRONTAL_ARM } from "../../../../components/figure/pose";
 import type { Exercise } from "../exercise";
-import { ALL_FOURS, FRONT_HANGING_ARM, MAT, SUPINE } from "./positions";
+import { ALL_FOURS, MAT, SUPINE } from "./positions";
 
 const HEAD_AND_CHEST = { x: -31, y: 115, w: 70, h: 70 };
 
@@ -44,8 +45,8 @@ export const NECK_EXERCISES: readonly Exercise[] = [
       end: {
         neck: 20,
         head: 12,
-        arm: { target: [21, 172.6], endAngle: 252, hand: "flat" },
-        otherArm: FRONT_HANGING_ARM,
+        arm: { target: [21, 171.4], endAngle: 254, hand: "flat" },
+        otherArm: RELAXED_FRONTAL_ARM,
       },
       arrows: ["-17,162 -14,172 -6,179"],
       focus: { x: -32, y: 112, w: 80, h: 78 },
@@ -111,7 +112,10 @@ export const NECK_EXERCISES: readonly Exercise[] = [
     caution: "Use about a quarter of your strength and keep breathing.",
     illustration: {
       start: { form: "front" },
-      end: { arm: { target: [12, 159], endAngle: 192, hand: "flat" }, otherArm: FRONT_HANGING_ARM },
+      end: {
+        arm: { target: [12, 159], endAngle: 192, hand: "flat" },
+        otherArm: RELAXED_FRONTAL_ARM,
+      },
       arrows: ["28,171 16,171", "-24,171 -12,171"],
       focus: { x: -32, y: 112, w: 82, h: 78 },
     },

@@ -20,11 +20,8 @@ export function pressWall(wallX: number, height: number): ArmPose {
   return { target: [wallX - PALM_DEPTH, height], endAngle: 180, hand: "flat" };
 }
 
-export const STRAIGHT_LEG: LegPose = { angles: [0, 0] };
 export const KNEELING_LEG: LegPose = { angles: [0, -90], endAngle: -150 };
 export const SIDE_HAND_ON_HIP: ArmPose = { angles: [-42, 38] };
-export const FRONT_HAND_ON_HIP: ArmPose = { angles: [42, -45] };
-export const FRONT_HANGING_ARM: ArmPose = { angles: [9, 8] };
 
 export const SEATED: Pose = {
   form: "side",

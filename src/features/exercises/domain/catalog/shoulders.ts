@@ -1,5 +1,6 @@
+import { RELAXED_FRONTAL_ARM } from "../../../../components/figure/pose";
 import type { Exercise } from "../exercise";
-import { FRONT_HANGING_ARM, plantFoot, pressWall } from "./positions";
+import { plantFoot, pressWall } from "./positions";
 
 export const SHOULDERS_EXERCISES: readonly Exercise[] = [
   {
@@ -88,7 +89,7 @@ export const SHOULDERS_EXERCISES: readonly Exercise[] = [
       start: {
         form: "front",
         arm: { angles: [5, -88], hand: "fist" },
-        otherArm: FRONT_HANGING_ARM,
+        otherArm: RELAXED_FRONTAL_ARM,
       },
       end: { arm: { angles: [5, 88], hand: "fist" } },
       props: [
