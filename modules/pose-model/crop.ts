@@ -1,5 +1,5 @@
 import { getDistance, rotatePoint, toDegrees } from "../../src/core/measure/geometry";
-import type { Point } from "../../src/core/model/primitives";
+import type { Point, Size } from "../../src/core/model/primitives";
 import type { Crop } from "../../src/core/vision/pose-detector";
 
 /** BlazePose is trained on crops 1.25 times the diameter of the circle around the body. */
@@ -16,6 +16,27 @@ export function createBodyCrop(hipCenter: Point, extent: Point): Crop {
     sidePx: CROP_SIDE_PER_RADIUS * getDistance(hipCenter, extent),
     rotationDeg: Math.abs(leanDeg) > MAX_UPRIGHT_LEAN_DEG ? leanDeg : 0,
   };
+}
+
+/** The smallest upright square that holds the whole picture. */
+export function createPictureCrop({ width, height }: Size): Crop {
+  return {
+    center: { x: width / 2, y: height / 2 },
+    sidePx: Math.max(width, height),
+    rotationDeg: 0,
+  };
+}
+
+const TILE_SHARE = 0.6;
+
+/** Two or four overlapping squares that cover the picture. */
+export function listTileCrops({ width, height }: Size): Crop[] {
+  const sidePx = TILE_SHARE * Math.max(width, height);
+  const listCenters = (length: number) =>
+    length > sidePx ? [sidePx / 2, length - sidePx / 2] : [length / 2];
+  return listCenters(height).flatMap((y) =>
+    listCenters(width).map((x) => ({ center: { x, y }, sidePx, rotationDeg: 0 })),
+  );
 }
 
 /** Converts `point` from shares of the crop's side, 0 to 1, to image pixels. */

@@ -1,7 +1,56 @@
-import type { Rect } from "../../src/core/model/primitives";
-import type { Person } from "./find-people";
+import { getDistance, rotatePoint } from "../../src/core/measure/geometry";
+import type { Point, Rect, Size } from "../../src/core/model/primitives";
+import { createEdgeFinder } from "../../src/core/vision/estimation/outline";
+import { getUnitVector, moveAlong } from "../../src/core/vision/estimation/segment-frame";
+import { createSkeleton } from "../../src/core/vision/estimation/skeleton";
+import type { Candidate } from "./detector-pass";
+import type { Pose } from "./landmark-pass";
 
-export function getHeadRect({ faceCenter, crop }: Person): Rect {
-  const side = 0.15 * crop.sidePx;
-  return { x: faceCenter.x - side / 2, y: faceCenter.y - side / 2, w: side, h: side };
+/** The crown, nose, chin and back of the head lie this near the midpoint of the model's ears. */
+const HEAD_RADIUS_CM = 13;
+const MARGIN_CM = 2.5;
+
+/** A child's head is large for its body, so these also give the head's scale. */
+const EAR_TO_EAR_CM = 12;
+const EAR_TO_NOSE_CM = 8.5;
+
+/** Where hair, a hat or a high camera can make the head larger: angles from the neck's axis. */
+const CROWN_DIRECTIONS_DEG = [-45, 0, 45];
+const CROWN_TOLERANCE_CM = 10;
+
+/** About 25 cm, since the detector's chin is often 10 cm off. */
+const CANDIDATE_RADIUS_SHARE = 0.11;
+
+export function getBoundingRect(points: readonly Point[], margin: number): Rect {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs) - margin, Math.min(...ys) - margin];
+  return { x, y, w: Math.max(...xs) + margin - x, h: Math.max(...ys) + margin - y };
+}
+
+/** A box that covers the whole head, whichever way it is turned. */
+export function getHeadRect({ landmarks, bodyMask }: Pose, imageSize: Size): Rect {
+  const skeleton = createSkeleton({ landmarks, imageSize });
+  const center = skeleton.getCenter("ear");
+  const pxPerCm = Math.max(
+    skeleton.pxPerCm,
+    getDistance(skeleton.getJoint("ear", "left"), skeleton.getJoint("ear", "right")) /
+      EAR_TO_EAR_CM,
+    getDistance(center, skeleton.nose) / EAR_TO_NOSE_CM,
+  );
+  const radius = HEAD_RADIUS_CM * pxPerCm;
+  const findEdge = createEdgeFinder({ bodyMask, imageSize }, pxPerCm);
+  const crown = CROWN_DIRECTIONS_DEG.flatMap((degrees) => {
+    const direction = rotatePoint(getUnitVector(skeleton.getCenter("shoulder"), center), degrees);
+    return findEdge(moveAlong(center, direction, radius), direction, CROWN_TOLERANCE_CM) ?? [];
+  });
+  const corners = [-radius, radius].map((offset) => ({
+    x: center.x + offset,
+    y: center.y + offset,
+  }));
+  return getBoundingRect([...corners, ...crown], MARGIN_CM * pxPerCm);
+}
+
+/** A looser box, for a person whom only the detector sees. */
+export function getCandidateHeadRect({ chin, crop }: Candidate): Rect {
+  return getBoundingRect([chin], CANDIDATE_RADIUS_SHARE * crop.sidePx);
 }

@@ -1,6 +1,4 @@
-import { getDistance, getMidpoint } from "../../src/core/measure/geometry";
 import type { Point } from "../../src/core/model/primitives";
-import type { PixelSource } from "../../src/core/vision/pixels";
 import type {
   BodyMask,
   Crop,
@@ -9,17 +7,19 @@ import type {
   PairedJoint,
 } from "../../src/core/vision/pose-detector";
 import { createBodyCrop, toImagePoint } from "./crop";
-import { mirrorTensor, readTensor, type TensorFormat } from "./input-tensor";
-import { type ModelRunner, sigmoid } from "./model-runner";
+import { createTensor, readCrop } from "./input-tensor";
+import { type ModelContext, sigmoid } from "./model-runner";
 
 export interface Pose {
   readonly landmarks: readonly Joint[];
+  readonly nose: Point;
   readonly confidence: number;
   readonly bodyMask: BodyMask;
   readonly nextCrop: Crop;
 }
 
-export const LANDMARK_FORMAT: TensorFormat = { resolution: 256, minValue: 0 };
+export const LANDMARK_RESOLUTION = 256;
+const MIN_INPUT_VALUE = 0;
 
 const JOINT_INDICES: Readonly<Record<PairedJoint, readonly [left: number, right: number]>> = {
   eye: [2, 5],
@@ -69,13 +69,20 @@ function refineOnHeatmap(heatmaps: Float32Array, pointIndex: number, point: Poin
   return { x: sumX / total / HEATMAP_RESOLUTION, y: sumY / total / HEATMAP_RESOLUTION };
 }
 
-/** With `isMirrored`, the joints are flipped back and change sides; the mask stays as it came. */
+function mirrorRows(values: Float32Array, rowLength: number): void {
+  for (let start = 0; start < values.length; start += rowLength) {
+    values.subarray(start, start + rowLength).reverse();
+  }
+}
+
+/** With `isMirrored`, the outputs are for the crop's mirror image, and are flipped back. */
 export function decodePose(outputs: Float32Array[], crop: Crop, isMirrored = false): Pose {
   const [points, presence, logits, heatmaps] = outputs;
   if (!points || !presence || !logits || !heatmaps) {
     throw new Error("The landmark model returned fewer than 4 outputs.");
   }
-  const { resolution } = LANDMARK_FORMAT;
+  const resolution = LANDMARK_RESOLUTION;
+  if (isMirrored) mirrorRows(logits, resolution);
   const getValue = (index: number, offset: number) =>
     points[index * VALUES_PER_POINT + offset] as number;
   const getPoint = (index: number) => {
@@ -97,57 +104,23 @@ export function decodePose(outputs: Float32Array[], crop: Crop, isMirrored = fal
       getJoint(`${name}_R`, isMirrored ? left : right),
     ];
   });
+  const nose = getJoint("nose", NOSE_INDEX);
   return {
-    landmarks: [getJoint("nose", NOSE_INDEX), ...pairedJoints],
+    landmarks: [nose, ...pairedJoints],
+    nose,
     confidence: presence[0] as number,
     bodyMask: { crop, resolution, logits },
     nextCrop: createBodyCrop(getPoint(HIP_CENTER_INDEX), getPoint(EXTENT_INDEX)),
   };
 }
 
-export async function readPose(runModel: ModelRunner, source: PixelSource, crop: Crop) {
-  return decodePose(await runModel("landmarks", readTensor(source, crop, LANDMARK_FORMAT)), crop);
-}
-
-function averageMasks(direct: BodyMask, mirrored: BodyMask): BodyMask {
-  const { resolution, logits: directLogits } = direct;
-  const mirroredLogits = mirrored.logits;
-  const logits = new Float32Array(directLogits.length);
-  for (let index = 0, rowEnd = resolution - 1; index < logits.length; rowEnd += resolution) {
-    for (let mirroredIndex = rowEnd; index <= rowEnd; index++, mirroredIndex--) {
-      logits[index] =
-        ((directLogits[index] as number) + (mirroredLogits[mirroredIndex] as number)) / 2;
-    }
-  }
-  return { ...direct, logits };
-}
-
-const MAX_DISAGREEMENT_SHARE = 0.05;
-
-/** Averages a pass over `crop` with one over its mirror image, which cancels the model's side bias. */
-export async function readSymmetricPose(
-  runModel: ModelRunner,
-  source: PixelSource,
+/** Runs the landmark model once on `crop`, or on its mirror image. */
+export async function readPose(
+  { runModel, source }: ModelContext,
   crop: Crop,
+  isMirrored = false,
 ): Promise<Pose> {
-  const tensor = readTensor(source, crop, LANDMARK_FORMAT);
-  const mirroredTensor = mirrorTensor(tensor, LANDMARK_FORMAT);
-  const direct = decodePose(await runModel("landmarks", tensor), crop);
-  const mirrored = decodePose(await runModel("landmarks", mirroredTensor), crop, true);
-  return {
-    landmarks: direct.landmarks.map((joint, index) => {
-      const other = mirrored.landmarks[index] ?? joint;
-      if (getDistance(joint, other) > MAX_DISAGREEMENT_SHARE * crop.sidePx) return joint;
-      return {
-        key: joint.key,
-        ...getMidpoint(joint, other),
-        depth: (joint.depth + other.depth) / 2,
-        visibility: (joint.visibility + other.visibility) / 2,
-        presence: (joint.presence + other.presence) / 2,
-      };
-    }),
-    confidence: (direct.confidence + mirrored.confidence) / 2,
-    bodyMask: averageMasks(direct.bodyMask, mirrored.bodyMask),
-    nextCrop: direct.nextCrop,
-  };
+  const pixels = readCrop(source, crop, LANDMARK_RESOLUTION);
+  const outputs = await runModel("landmarks", createTensor(pixels, MIN_INPUT_VALUE, isMirrored));
+  return decodePose(outputs, crop, isMirrored);
 }

@@ -1,3 +1,5 @@
+import type { PixelSource } from "../../src/core/vision/pixels";
+
 /** BlazePose's two stages: `detector` finds people, and `landmarks` reads one person's crop. */
 export type ModelName = "detector" | "landmarks";
 
@@ -6,5 +8,11 @@ export type ModelRunner = (
   model: ModelName,
   input: Float32Array<ArrayBuffer>,
 ) => Promise<Float32Array[]>;
+
+/** One picture, and the models that read it. */
+export interface ModelContext {
+  readonly runModel: ModelRunner;
+  readonly source: PixelSource;
+}
 
 export const sigmoid = (logit: number) => 1 / (1 + Math.exp(-logit));

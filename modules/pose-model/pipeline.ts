@@ -1,15 +1,9 @@
 import type { Size } from "../../src/core/model/primitives";
+import { createSkeleton, SIDES } from "../../src/core/vision/estimation/skeleton";
 import type { PixelSource } from "../../src/core/vision/pixels";
-import {
-  MIN_POSE_CONFIDENCE,
-  type PoseDetection,
-  type PoseDetector,
-  type PoseImage,
-} from "../../src/core/vision/pose-detector";
-import { findPeople, type Person } from "./find-people";
-import { getHeadRect } from "./head-rects";
-import { type Pose, readPose, readSymmetricPose } from "./landmark-pass";
-import type { ModelRunner } from "./model-runner";
+import type { PoseDetection, PoseDetector, PoseImage } from "../../src/core/vision/pose-detector";
+import type { ModelContext, ModelRunner } from "./model-runner";
+import { type People, searchPeople, trackPeople } from "./people-search";
 
 /** What differs between phones, the browser and Node. */
 export interface PipelinePlatform {
@@ -17,48 +11,25 @@ export interface PipelinePlatform {
   openPixels(uri: string): Promise<PixelSource>;
 }
 
-type Task<T> = (runModel: ModelRunner, source: PixelSource) => Promise<T>;
-
-const isConfident = (pose?: Pose): pose is Pose => (pose?.confidence ?? 0) >= MIN_POSE_CONFIDENCE;
-
-/** Prefers the largest person; one at the side of the picture counts half. */
-function findMainPerson(people: readonly Person[], { width }: Size): Person | undefined {
-  const getProminence = ({ crop }: Person) =>
-    crop.sidePx * (1 - Math.abs(crop.center.x / width - 0.5));
-  return [...people].sort((a, b) => getProminence(b) - getProminence(a))[0];
-}
-
-function createDetection(
-  { width, height }: Size,
-  people: readonly Person[],
-  pose?: Pose,
-): PoseDetection {
-  const faceRects = people.map(getHeadRect);
-  return {
+function createDetection({ poses, faceRects }: People, { width, height }: Size): PoseDetection {
+  const imageSize = { width, height };
+  const nextCrops = poses.map((pose) => pose.nextCrop);
+  const detection = {
     landmarks: [],
-    confidence: pose?.confidence ?? 0,
-    ...(isConfident(pose) && pose),
+    confidence: 0,
+    nextCrops,
     faceRects,
-    personCount: faceRects.length,
-    imageSize: { width, height },
+    personCount: poses.length,
+    imageSize,
   };
-}
+  const [mainPose] = poses;
+  if (!mainPose) return detection;
 
-const detectInPhoto: Task<PoseDetection> = async (runModel, source) => {
-  const people = await findPeople(runModel, source);
-  const mainPerson = findMainPerson(people, source);
-  let pose = mainPerson && (await readPose(runModel, source, mainPerson.crop));
-  if (isConfident(pose)) pose = await readSymmetricPose(runModel, source, pose.nextCrop);
-  return createDetection(source, people, pose);
-};
-
-async function detectInFrame(runModel: ModelRunner, frame: PixelSource, previous?: PoseDetection) {
-  // The detector runs on every frame, because a bystander can walk in at any time.
-  const people = await findPeople(runModel, frame);
-  let pose = previous?.nextCrop && (await readPose(runModel, frame, previous.nextCrop));
-  const mainPerson = findMainPerson(people, frame);
-  if (!isConfident(pose) && mainPerson) pose = await readPose(runModel, frame, mainPerson.crop);
-  return createDetection(frame, people, pose);
+  // A face alone passes both models, but has no posture to measure.
+  const { landmarks, confidence, bodyMask } = mainPose;
+  const { getJoint, isInPicture } = createSkeleton({ landmarks, imageSize });
+  const hasBody = SIDES.some((side) => isInPicture(getJoint("shoulder", side)));
+  return hasBody ? { ...detection, landmarks, confidence, bodyMask } : detection;
 }
 
 function throwIfAborted(signal?: AbortSignal): void {
@@ -76,17 +47,21 @@ export function createPipeline({ loadRunner, openPixels }: PipelinePlatform): Po
     return runnerPromise;
   }
 
-  async function runTask<T>(image: PoseImage, signal: AbortSignal | undefined, task: Task<T>) {
-    const runModel = await getRunner();
+  async function runSearch(
+    image: PoseImage,
+    signal: AbortSignal | undefined,
+    search: (context: ModelContext) => Promise<People>,
+  ): Promise<PoseDetection> {
+    const runner = await getRunner();
     throwIfAborted(signal);
-    const source = typeof image === "string" ? await openPixels(image) : image;
-    const runUnlessAborted: ModelRunner = async (model, input) => {
-      const outputs = await runModel(model, input);
+    const runModel: ModelRunner = async (model, input) => {
+      const outputs = await runner(model, input);
       throwIfAborted(signal);
       return outputs;
     };
+    const source = typeof image === "string" ? await openPixels(image) : image;
     try {
-      return await task(runUnlessAborted, source);
+      return createDetection(await search({ runModel, source }), source);
     } finally {
       if (source !== image) source.close();
     }
@@ -94,10 +69,11 @@ export function createPipeline({ loadRunner, openPixels }: PipelinePlatform): Po
 
   return {
     prepare: async () => void (await getRunner()),
-    detect: (image, signal) => runTask(image, signal, detectInPhoto),
+    detect: (image, signal) =>
+      runSearch(image, signal, (context) => searchPeople(context, "precise")),
     detectFaces: async (image, signal) =>
-      (await runTask(image, signal, findPeople)).map(getHeadRect),
+      (await runSearch(image, signal, (context) => searchPeople(context, "fast"))).faceRects,
     detectFrame: (frame, previous, signal) =>
-      runTask(frame, signal, (runModel) => detectInFrame(runModel, frame, previous)),
+      runSearch(frame, signal, (context) => trackPeople(context, previous?.nextCrops ?? [])),
   };
 }

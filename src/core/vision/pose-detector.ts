@@ -52,8 +52,8 @@ export interface PoseDetection {
   readonly confidence: number;
   /** Present whenever `landmarks` is not empty. */
   readonly bodyMask?: BodyMask;
-  /** Where `detectFrame` looks for the main person in the next frame. */
-  readonly nextCrop?: Crop;
+  /** Where `detectFrame` looks for each person in the next frame, the main person first. */
+  readonly nextCrops?: readonly Crop[];
   /** Mask-sized boxes around the whole head of everyone found, bystanders included. */
   readonly faceRects: readonly Rect[];
   readonly personCount: number;
@@ -69,9 +69,9 @@ export interface PoseDetector {
   prepare(): Promise<void>;
   /** Finds the main person, who is the largest and most central, and every face. */
   detect(image: PoseImage, signal?: AbortSignal): Promise<PoseDetection>;
-  /** Finds only `faceRects`, at a fraction of the cost of `detect`. */
+  /** Finds only `faceRects`, with fewer model runs than `detect`. */
   detectFaces(image: PoseImage, signal?: AbortSignal): Promise<readonly Rect[]>;
-  /** Follows the person of `previous` into the next video frame with one landmark pass. */
+  /** Follows the people of `previous` into the next video frame, with one landmark pass each. */
   detectFrame(
     frame: PixelSource,
     previous?: PoseDetection,

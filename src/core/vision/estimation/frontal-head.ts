@@ -38,7 +38,7 @@ export function estimateBackOfHead(body: FrontalBody): Estimates {
   const expected = createPair((side) =>
     body.createTransverseFrame(modelEars, side).movePoint(center, outward, up),
   );
-  const earlobes = expected;
+  const earlobes = alignPair(body, expected) ?? expected;
   return {
     vertex: estimateVertex(body, body.createTransverseFrame(earlobes), center),
     ...estimateBothSides((side) => ({ ear: earlobes[side] })),
