@@ -1,3 +1,4 @@
 module.exports = {
-  presets: ["babel-preset-expo"],
+  // webpack resolves import.meta.url itself, for workers and their assets.
+  presets: [["babel-preset-expo", { web: { transformImportMeta: false } }]],
 };

@@ -3,13 +3,18 @@ import { createDevice } from "../src/core/device/device.web";
 import { renderApp } from "../web/render-app";
 import { createDevBilling } from "./billing";
 
-const query = new URLSearchParams(location.search);
+async function startDevApp(): Promise<void> {
+  const query = new URLSearchParams(location.search);
+  // These parameters apply to this launch only, so a reload must not repeat them.
+  if (query.has("billing") || query.has("demo")) history.replaceState(null, "", location.pathname);
 
-// The query applies to this launch only, so a reload must not repeat it.
-if (query.has("billing")) history.replaceState(null, "", location.pathname);
+  const device = createDevice();
+  if (query.has("demo")) await (await import("./demo/load-demo")).loadDemo(device);
+  renderApp({
+    device,
+    poseDetector: createPoseDetector(),
+    billing: createDevBilling(query.get("billing")),
+  });
+}
 
-renderApp({
-  device: createDevice(),
-  poseDetector: createPoseDetector(),
-  billing: createDevBilling(query.get("billing")),
-});
+void startDevApp();

@@ -8,6 +8,7 @@ import { type AppServices, type Services, ServicesContext, useServices } from ".
 import { createStorage } from "./core/storage/storage";
 import { OnboardingScreen } from "./features/onboarding/screens/onboarding-screen";
 import { LockOverlay } from "./features/privacy/components/lock-overlay";
+import { addStarterProtocols } from "./features/protocols/domain/add-starter-protocols";
 import { UnsavedSessionBanner } from "./features/sessions/components/unsaved-session-banner";
 import { loadSettings, useSetting } from "./features/settings/store/settings-store";
 import { useEntitlementSync } from "./features/subscription/hooks/use-entitlement-sync";
@@ -22,7 +23,13 @@ async function initializeApp({ device, storage }: AppServices): Promise<void> {
 
 function MainContent() {
   const disclaimerAccepted = useSetting("disclaimerAccepted");
+  const { storage } = useServices();
   useEntitlementSync();
+
+  useEffect(() => {
+    // After a failed write, the next launch tries again.
+    if (disclaimerAccepted) addStarterProtocols(storage).catch(() => undefined);
+  }, [disclaimerAccepted, storage]);
 
   // The navigator does not exist until the disclaimer is accepted, so no link can bypass it.
   if (!disclaimerAccepted) return <OnboardingScreen />;

@@ -7,6 +7,12 @@ import { TabBar } from "./tab-bar";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+const ExercisesScreen = lazy(async () => ({
+  default: (await import("../features/exercises/screens/exercises-screen")).ExercisesScreen,
+}));
+const ToolsScreen = lazy(async () => ({
+  default: (await import("../features/tools/screens/tools-screen")).ToolsScreen,
+}));
 const SettingsScreen = lazy(async () => ({
   default: (await import("../features/settings/screens/settings-screen")).SettingsScreen,
 }));
@@ -26,6 +32,8 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Exercises" component={ExercisesScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -39,3 +39,29 @@ export function rotatePoint(point: Point, degrees: number, origin: Point = { x: 
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   return x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
 }
+
+export function getBounds(points: readonly Point[]): Rect {
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y };
+}
+
+/** Returns the point nearest to `target`, among those within `maxDistance`. */
+export function findNearest<T extends Point>(
+  points: readonly T[],
+  target: Point,
+  maxDistance = Infinity,
+): T | undefined {
+  let nearestPoint: T | undefined;
+  let nearestDistance = maxDistance;
+  for (const point of points) {
+    const distance = getDistance(point, target);
+    if (distance <= nearestDistance) {
+      nearestPoint = point;
+      nearestDistance = distance;
+    }
+  }
+  return nearestPoint;
+}

@@ -21,6 +21,7 @@ import type { Subject } from "../../../core/model/subject";
 import { useServices } from "../../../core/services";
 import { UserFacingError } from "../../../core/text/user-facing-error";
 import { SIZES, SPACING } from "../../../theme/tokens";
+import { getChosenMode } from "../../placement/domain/placement-edits";
 import { skipTask } from "../../sessions/domain/session-edits";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
 import { updateSession } from "../../sessions/store/session-store";
@@ -139,7 +140,7 @@ export function PhotoCapture({
     return isCameraReady ? "ready" : "unavailable";
   }
 
-  const usesStickers = (session.chosenMode ?? session.mode) === "green";
+  const usesStickers = getChosenMode(session) === "green";
   const guideButton = (
     <IconButton
       icon={BookOpen}

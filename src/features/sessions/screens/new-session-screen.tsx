@@ -12,6 +12,7 @@ import { DEFAULT_SETTINGS, type SessionChoice } from "../../../core/model/settin
 import type { Storage } from "../../../core/storage/storage";
 import { useStoredData } from "../../../core/storage/use-stored-data";
 import { SPACING } from "../../../theme/tokens";
+import { GuideOffer } from "../../guide/components/guide-offer";
 import { getSettings, updateSettings } from "../../settings/store/settings-store";
 import { useSubject } from "../../subjects/hooks/use-subject";
 import { ProBadge } from "../../subscription/components/pro-badge";
@@ -86,6 +87,7 @@ export function NewSessionScreen({ subjectId }: { readonly subjectId: string }) 
   );
   return (
     <Screen title="New assessment" subtitle={subject.data.name} actionBar={actionBar}>
+      <GuideOffer />
       <Section title="Placing the points">
         <ModePicker value={choice.mode} onChange={(mode) => setChoice({ ...choice, mode })} />
         <Text variant="caption" tone="muted">

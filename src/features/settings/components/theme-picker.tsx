@@ -45,7 +45,7 @@ export function ThemePicker() {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    minWidth: 64,
+    flexBasis: 64,
     alignItems: "center",
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

@@ -1,7 +1,11 @@
+import moment from "moment";
 import { type Control, Controller } from "react-hook-form";
+import { ListCard } from "../../../components/card";
 import { ChipGroup } from "../../../components/chips";
+import { DateField } from "../../../components/date-field";
 import { FormTextField } from "../../../components/form-text-field";
 import { Column, Row } from "../../../components/layout";
+import { ChoiceRow } from "../../../components/list-row";
 import { Text } from "../../../components/text";
 import type { UnitSystem } from "../../../core/model/settings";
 import type { SubjectDetails } from "../../../core/storage/subject-repository";
@@ -12,6 +16,29 @@ const SEX_OPTIONS = [
   { value: "m", label: "Male" },
   { value: "other", label: "Other or not given" },
 ] as const;
+
+interface ConsentFieldProps {
+  /** Empty without consent. */
+  readonly date: string;
+  onChange(date: string): void;
+}
+
+function ConsentField({ date, onChange }: ConsentFieldProps) {
+  return (
+    <>
+      <ListCard>
+        <ChoiceRow
+          role="switch"
+          title="Consent given"
+          subtitle="They agree to be photographed and assessed"
+          checked={date !== ""}
+          onPress={() => onChange(date ? "" : moment().format(moment.HTML5_FMT.DATE))}
+        />
+      </ListCard>
+      {date ? <DateField label="Consent date" value={date} onChange={onChange} /> : null}
+    </>
+  );
+}
 
 interface SubjectFieldsProps {
   readonly control: Control<SubjectFormValues, unknown, SubjectDetails>;
@@ -83,6 +110,11 @@ export function SubjectFields({ control, units, isNew }: SubjectFieldsProps) {
         )}
       </Row>
       <FormTextField control={control} name="notes" label="Notes" multiline />
+      <Controller
+        control={control}
+        name="consentDate"
+        render={({ field }) => <ConsentField date={field.value} onChange={field.onChange} />}
+      />
     </Column>
   );
 }

@@ -20,7 +20,7 @@ function isValidBirthYear(text: string): boolean {
   return Number.isInteger(year) && year >= MIN_BIRTH_YEAR && year <= new Date().getFullYear();
 }
 
-const fieldsSchema = subjectSchema.pick({ sex: true, consentDate: true }).extend({
+const fieldsSchema = subjectSchema.pick({ sex: true }).extend({
   name: z
     .string()
     .overwrite(collapseWhitespace)
@@ -35,6 +35,7 @@ const fieldsSchema = subjectSchema.pick({ sex: true, consentDate: true }).extend
   heightCm: z.string(),
   heightFeet: z.string(),
   heightInches: z.string(),
+  consentDate: z.string(),
   notes: z.string().trim().max(MAX_NOTES_LENGTH, `Use at most ${MAX_NOTES_LENGTH} characters.`),
 });
 export type SubjectFormValues = z.input<typeof fieldsSchema>;
@@ -65,7 +66,7 @@ export function toSubjectFormValues(subject?: Subject): SubjectFormValues {
     heightFeet: String(imperialHeight?.feet ?? ""),
     heightInches: String(imperialHeight?.inches ?? ""),
     notes: subject?.notes ?? "",
-    consentDate: subject?.consentDate,
+    consentDate: subject?.consentDate ?? "",
   };
 }
 
@@ -97,7 +98,19 @@ export function createSubjectFormSchema(units: UnitSystem, subject?: Subject) {
         // An untouched height keeps its stored value instead of drifting through the conversion.
         heightCm: heightCm === initialHeightCm ? subject?.heightCm : heightCm,
         notes: values.notes,
-        consentDate: values.consentDate,
+        consentDate: values.consentDate || undefined,
       };
     });
+}
+
+/** Returns only the edited fields, so that saving cannot undo a change made in another tab. */
+export function pickChangedDetails(
+  original: Subject,
+  details: SubjectDetails,
+): Partial<SubjectDetails> {
+  return Object.fromEntries(
+    Object.entries(details).filter(
+      ([key, value]) => value !== original[key as keyof SubjectDetails],
+    ),
+  );
 }

@@ -15,6 +15,9 @@ import { Section } from "../../../components/section";
 import { Text } from "../../../components/text";
 import { SearchField } from "../../../components/text-field";
 import { SPACING } from "../../../theme/tokens";
+import { QuarantineNotice } from "../../backup/components/quarantine-notice";
+import { TipCard } from "../../exercises/components/tip-card";
+import { useToday } from "../../exercises/hooks/use-today";
 import { SubjectRow } from "../components/subject-row";
 import { searchSubjects } from "../domain/subject-list";
 import { useSubjectList } from "../hooks/use-subject";
@@ -27,6 +30,7 @@ const FILTER_OPTIONS = [
 export function HomeScreen() {
   const navigation = useNavigation();
   const { status, data: subjects = [] } = useSubjectList();
+  const today = useToday();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<"active" | "archived">("active");
 
@@ -43,6 +47,8 @@ export function HomeScreen() {
           message="Your people could not be loaded. Close Aplomb and open it again."
         />
       )}
+      <QuarantineNotice />
+      <TipCard />
       {subjects.length > 0 && (
         <Section title="People">
           <SearchField label="Search people" value={query} onChangeText={setQuery} />
@@ -75,7 +81,7 @@ export function HomeScreen() {
     <Screen
       isTab
       title="Aplomb"
-      subtitle={moment().format("dddd D MMMM")}
+      subtitle={moment(today).format("dddd D MMMM")}
       headerActions={<Button compact icon={UserPlus} label="New person" onPress={addSubject} />}
       scrollable={false}
     >

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Camera from "lucide-react-native/icons/camera";
 import Pencil from "lucide-react-native/icons/pencil";
 import ScanLine from "lucide-react-native/icons/scan-line";
+import Sheet from "lucide-react-native/icons/sheet";
 import { useCallback } from "react";
 import { FlatList } from "react-native";
 import { Button } from "../../../components/button";
@@ -16,6 +17,8 @@ import type { Storage } from "../../../core/storage/storage";
 import { useStoredData } from "../../../core/storage/use-stored-data";
 import { formatCount } from "../../../core/text/numbers";
 import { SPACING } from "../../../theme/tokens";
+import { RoutineRow } from "../../exercises/components/routine-row";
+import { ProgressSection } from "../../progress/components/progress-section";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
 import { SubjectFacts } from "../components/subject-facts";
 import { TimelineRow } from "../components/timeline-row";
@@ -42,10 +45,21 @@ export function SubjectDetailScreen({ subjectId }: { readonly subjectId: string 
     subject.archived && "Archived",
   ];
 
+  const exportButton = (
+    <Button
+      compact
+      variant="text"
+      icon={Sheet}
+      label="Export CSV"
+      onPress={() => navigation.navigate("DataExport", { subjectId })}
+    />
+  );
   const listHeader = (
     <Column gap="xl" style={{ paddingBottom: SPACING.xs }}>
       <SubjectFacts subject={subject} />
-      <Section title="Timeline" />
+      <ProgressSection subject={subject} sessionCount={completeCount} />
+      <RoutineRow subject={subject} />
+      <Section title="Timeline" action={completeCount > 0 && exportButton} />
     </Column>
   );
   const emptyTimeline = (

@@ -16,7 +16,11 @@ import type { SubjectDetails } from "../../../core/storage/subject-repository";
 import { useSetting } from "../../settings/store/settings-store";
 import { SubjectActions } from "../components/subject-actions";
 import { SubjectFields } from "../components/subject-fields";
-import { createSubjectFormSchema, toSubjectFormValues } from "../domain/subject-form";
+import {
+  createSubjectFormSchema,
+  pickChangedDetails,
+  toSubjectFormValues,
+} from "../domain/subject-form";
 import { useSubject } from "../hooks/use-subject";
 
 type NextScreen = "SubjectDetail" | "NewSession";
@@ -25,9 +29,10 @@ function SubjectForm({ subject }: { readonly subject?: Subject }) {
   const navigation = useNavigation();
   const { storage } = useServices();
   const units = useSetting("units");
+  const [initialSubject] = useState(subject);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: toSubjectFormValues(subject),
-    resolver: zodResolver(createSubjectFormSchema(units, subject)),
+    resolver: zodResolver(createSubjectFormSchema(units, initialSubject)),
   });
 
   // Dispatched after a render, by which time the unsaved-changes guard is off.
@@ -35,8 +40,11 @@ function SubjectForm({ subject }: { readonly subject?: Subject }) {
   useEffect(() => exitAction && navigation.dispatch(exitAction), [exitAction, navigation]);
 
   const saving = useAsyncAction(async (details: SubjectDetails, nextScreen: NextScreen) => {
-    const { id: subjectId } = subject
-      ? await storage.subjects.update(subject.id, details)
+    const { id: subjectId } = initialSubject
+      ? await storage.subjects.update(
+          initialSubject.id,
+          pickChangedDetails(initialSubject, details),
+        )
       : await storage.subjects.create(details);
     setExitAction(StackActions.popTo(nextScreen, { subjectId }));
   });
