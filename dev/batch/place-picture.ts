@@ -1,10 +1,11 @@
-import { importPicture } from "../../src/core/device/pictures/import-picture";
-import { pictures } from "../../src/core/device/pictures/pictures.web";
 import { createPoseDetector } from "../../modules/pose-model/pose-detector.web";
 import { discardTemporaryFile } from "../../src/core/device/files/files.web";
+import { importPicture } from "../../src/core/device/pictures/import-picture";
+import { pictures } from "../../src/core/device/pictures/pictures.web";
 import { VIEW_LANDMARKS, VIEW_STICKERS } from "../../src/core/measure/landmark-catalog";
 import type { Photo } from "../../src/core/model/photo";
 import type { Size } from "../../src/core/model/primitives";
+import { createSkeleton } from "../../src/core/vision/estimation/skeleton";
 import type { PoseDetection } from "../../src/core/vision/pose-detector";
 import {
   type AutomaticMode,
@@ -27,8 +28,14 @@ function parseView(fileName: string) {
   throw new Error(`The file name has none of ${VIEWS.map((name) => `-${name}-`).join(", ")}.`);
 }
 
+/** The head end, unless the shoulders lie beyond the hips and the left hip is on the left. */
 function detectCameraEnd(detection: PoseDetection): Photo["cameraEnd"] {
-  return detection && "head";
+  if (detection.landmarks.length === 0) return "head";
+  const { getJoint } = createSkeleton(detection);
+  const isSeenFromBehind =
+    getJoint("shoulder", "left").depth + getJoint("shoulder", "right").depth > 0 &&
+    getJoint("hip", "left").x < getJoint("hip", "right").x;
+  return isSeenFromBehind ? "behind" : "head";
 }
 
 async function readUprightSize(uri: string): Promise<Size> {

@@ -1,9 +1,10 @@
-import { scaleRectOutward } from "../../drawing/sizes";
+import { scaleRectOutward, toRect } from "../../drawing/sizes";
 import { getDistance } from "../../measure/geometry";
-import type { Point } from "../../model/primitives";
+import type { Point, Rect } from "../../model/primitives";
 import type { PixelBuffer, PixelSource } from "../pixels";
 import { hasBallShading } from "./ball-shading";
 import { findSpots, type Spot, SPOT_EDGE_SHARE } from "./find-spots";
+import { isFoliage } from "./foliage";
 import { type GreenBlob, measureBlob } from "./measure-blob";
 
 /** The longer side of the overview, which samples every marker wider than 1/350 of that side. */
@@ -13,15 +14,17 @@ const OVERVIEW_SIDE_PX = 512;
 const MAX_SPOT_DIAMETER = 20;
 
 /** In overview pixels. A ball's shaded side reaches beyond its spot. */
-const WINDOW_MARGIN = 2;
+const WINDOW_MARGIN = 3;
+
+/** A spot up to this size is read at full resolution. More samples would not move its centre. */
+const MAX_SAMPLES_ACROSS_SPOT = 48;
 
 const MIN_RADIUS_PX = 2;
 
 /** Bounds the work on a picture that is full of green, such as one taken on a lawn. */
 const MAX_WINDOW_COUNT = 96;
 
-/** Foliage is this many irregular blobs within this many overview pixels. */
-const FOLIAGE_BLOB_COUNT = 3;
+/** In overview pixels: how far apart the leaves of one plant can be. */
 const FOLIAGE_RADIUS = 80;
 
 /** `x` and `y` are the sub-pixel centre. */
@@ -32,21 +35,22 @@ export interface DetectedMarker extends Point {
   readonly isBall: boolean;
 }
 
-interface Candidate extends DetectedMarker {
-  readonly isRound: boolean;
-}
+type Candidate = DetectedMarker & Pick<GreenBlob, "isRound" | "aspectRatio">;
 
-/** Samples one pixel in every `step` × `step` block. */
-function readOverview(source: PixelSource, step: number): PixelBuffer {
-  const width = Math.ceil(source.width / step);
-  const height = Math.ceil(source.height / step);
-  const region = { x: 0, y: 0, w: width * step, h: height * step };
-  return source.read(region, { width, height }, "nearest");
+/** Reads one pixel of every `step` × `step` block of `region`. */
+function readSampled(source: PixelSource, region: Rect, step: number): PixelBuffer {
+  const width = Math.ceil(region.w / step);
+  const height = Math.ceil(region.h / step);
+  return source.read(
+    { ...region, w: width * step, h: height * step },
+    { width, height },
+    "nearest",
+  );
 }
 
 const isWholeAndRound = (blob: GreenBlob | undefined) => blob?.isRound && !blob.touchesEdge;
 
-/** Measures a `spot` of the overview in a full-size window. */
+/** Measures a `spot` of the overview in a window around it. */
 function measureCandidate(source: PixelSource, spot: Spot, step: number): Candidate | undefined {
   const { center, peak, greenness } = spot;
   const reach = spot.diameter + WINDOW_MARGIN;
@@ -54,8 +58,12 @@ function measureCandidate(source: PixelSource, spot: Spot, step: number): Candid
     { x: center.x - reach, y: center.y - reach, w: 2 * reach, h: 2 * reach },
     step,
   );
-  const pixels = source.read(region);
-  const seed = { x: peak.x * step - region.x, y: peak.y * step - region.y };
+  const windowStep = Math.ceil((spot.diameter * step) / MAX_SAMPLES_ACROSS_SPOT);
+  const pixels = readSampled(source, region, windowStep);
+  const seed = {
+    x: (peak.x * step - region.x) / windowStep,
+    y: (peak.y * step - region.y) / windowStep,
+  };
 
   let blob = measureBlob(pixels, seed);
   if (!isWholeAndRound(blob)) {
@@ -65,38 +73,26 @@ function measureCandidate(source: PixelSource, spot: Spot, step: number): Candid
   }
   if (!blob || blob.touchesEdge || blob.radiusPx < MIN_RADIUS_PX) return undefined;
   return {
-    x: region.x + blob.x,
-    y: region.y + blob.y,
-    radiusPx: blob.radiusPx,
+    x: region.x + blob.x * windowStep,
+    y: region.y + blob.y * windowStep,
+    radiusPx: blob.radiusPx * windowStep,
     greenness,
     isBall: hasBallShading(pixels, blob),
     isRound: blob.isRound,
+    aspectRatio: blob.aspectRatio,
   };
 }
 
 function listCandidates(source: PixelSource, step: number): Candidate[] {
-  const candidates: Candidate[] = [];
-  const isCovered = (point: Point) =>
-    candidates.some((candidate) => getDistance(candidate, point) < candidate.radiusPx);
-  let windowCount = 0;
-  for (const spot of findSpots(readOverview(source, step), MAX_SPOT_DIAMETER)) {
-    if (isCovered({ x: spot.center.x * step, y: spot.center.y * step })) continue;
-    const candidate = measureCandidate(source, spot, step);
-    if (candidate && !isCovered(candidate)) candidates.push(candidate);
-    if (++windowCount === MAX_WINDOW_COUNT) break;
-  }
-  return candidates;
-}
-
-/** A round leaf differs from a marker by its neighbours: most are as green, but irregular. */
-function isFoliage(candidate: Candidate, candidates: readonly Candidate[], step: number): boolean {
-  const neighbors = candidates.filter(
-    (other) =>
-      other.greenness > candidate.greenness * SPOT_EDGE_SHARE &&
-      getDistance(other, candidate) < FOLIAGE_RADIUS * step,
+  const candidates = findSpots(readSampled(source, toRect(source), step))
+    .filter(({ diameter }) => diameter <= MAX_SPOT_DIAMETER)
+    .slice(0, MAX_WINDOW_COUNT)
+    .flatMap((spot) => measureCandidate(source, spot, step) ?? []);
+  // A blob with two peaks is measured twice.
+  return candidates.filter(
+    (candidate) =>
+      candidate === candidates.find((other) => getDistance(other, candidate) < other.radiusPx),
   );
-  const irregularCount = neighbors.filter(({ isRound }) => !isRound).length;
-  return irregularCount >= Math.max(FOLIAGE_BLOB_COUNT, neighbors.length / 2);
 }
 
 /** Finds the green markers of a picture, greenest first, without reading it whole. */
@@ -104,6 +100,6 @@ export function findMarkers(source: PixelSource): DetectedMarker[] {
   const step = Math.ceil(Math.max(source.width, source.height) / OVERVIEW_SIDE_PX);
   const candidates = listCandidates(source, step);
   return candidates.filter(
-    (candidate) => candidate.isRound && !isFoliage(candidate, candidates, step),
+    (candidate) => candidate.isRound && !isFoliage(candidate, candidates, FOLIAGE_RADIUS * step),
   );
 }

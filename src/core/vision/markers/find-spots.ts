@@ -5,7 +5,9 @@ import { getGreenness } from "./green-pixel";
 /** A spot ends where greenness falls to this share of its peak. */
 export const SPOT_EDGE_SHARE = 0.7;
 
-/** A small area that is greener than its surroundings, in pixels of the scanned buffer. */
+const NO_OWNER = -1;
+
+/** In pixels of the scanned buffer. */
 export interface Spot {
   readonly peak: Point;
   readonly greenness: number;
@@ -35,7 +37,6 @@ function mapGreenness({ data, width, height }: PixelBuffer): GreennessMap {
   return { width, values, greenIndices };
 }
 
-/** Of several equal neighbours, only the first in row-major order counts. */
 function isLocalMaximum({ values, width }: GreennessMap, index: number): boolean {
   const value = values[index] as number;
   return (
@@ -46,36 +47,58 @@ function isLocalMaximum({ values, width }: GreennessMap, index: number): boolean
   );
 }
 
-function measureSpot(map: GreennessMap, index: number, maxDiameter: number): Spot | undefined {
-  const { values, width } = map;
-  const greenness = values[index] as number;
+/**
+ * Fills the area around a peak down to its edge value, and records the peak in `owners`. Returns
+ * undefined when the area reaches that of a greener peak, of which it is then only a flank.
+ */
+function fillSpot(
+  { values, width }: GreennessMap,
+  peakIndex: number,
+  owners: Int32Array,
+): Spot | undefined {
+  const greenness = values[peakIndex] as number;
   const edgeValue = greenness * SPOT_EDGE_SHARE;
-  const reaches: number[] = [];
-  let openSideCount = 0;
-  for (const stride of [-1, 1, -width, width]) {
-    let reach = 1;
-    while (reach <= maxDiameter && (values[index + reach * stride] ?? 0) > edgeValue) reach++;
-    // One side may be open: sampling can skip a thin strip of skin between a marker and a mat.
-    if (reach > maxDiameter && ++openSideCount > 1) return undefined;
-    reaches.push(reach > maxDiameter ? 0 : reach);
+  const indices: number[] = [];
+  let isFlank = false;
+  function visitPixel(index: number): void {
+    if ((values[index] ?? 0) <= edgeValue || owners[index] === peakIndex) return;
+    if (owners[index] === NO_OWNER) {
+      owners[index] = peakIndex;
+      indices.push(index);
+    } else {
+      isFlank = true;
+    }
   }
-  const [left = 0, right = 0, up = 0, down = 0] = reaches.map(
-    (reach) => reach || Math.max(...reaches),
-  );
-  const peak = { x: (index % width) + 0.5, y: Math.floor(index / width) + 0.5 };
+
+  let [left, right, top, bottom] = [Infinity, 0, Infinity, 0];
+  visitPixel(peakIndex);
+  for (const index of indices) {
+    const x = index % width;
+    const y = (index - x) / width;
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
+    if (x > 0) visitPixel(index - 1);
+    if (x < width - 1) visitPixel(index + 1);
+    visitPixel(index - width);
+    visitPixel(index + width);
+  }
+  if (isFlank) return undefined;
   return {
-    peak,
+    peak: { x: (peakIndex % width) + 0.5, y: Math.floor(peakIndex / width) + 0.5 },
     greenness,
-    center: { x: peak.x + (right - left) / 2, y: peak.y + (down - up) / 2 },
-    diameter: Math.max(left + right, up + down),
+    center: { x: (left + right + 1) / 2, y: (top + bottom + 1) / 2 },
+    diameter: Math.max(right - left, bottom - top) + 1,
   };
 }
 
-/** Lists the green spots of `pixels`, greenest first. One object may yield several. */
-export function findSpots(pixels: PixelBuffer, maxDiameter: number): Spot[] {
+/** Lists the areas of `pixels` that are greener than their surroundings, greenest first. */
+export function findSpots(pixels: PixelBuffer): Spot[] {
   const map = mapGreenness(pixels);
+  const owners = new Int32Array(map.values.length).fill(NO_OWNER);
   return map.greenIndices
     .filter((index) => isLocalMaximum(map, index))
-    .flatMap((index) => measureSpot(map, index, maxDiameter) ?? [])
-    .sort((a, b) => b.greenness - a.greenness);
+    .sort((a, b) => (map.values[b] as number) - (map.values[a] as number))
+    .flatMap((index) => (owners[index] === NO_OWNER && fillSpot(map, index, owners)) || []);
 }

@@ -7,6 +7,9 @@ import { MARKER_SITES } from "./marker-sites";
 import { type KeyedPoint, matchMarkers } from "./match-markers";
 import { computeSkinNormals } from "./skin-normals";
 
+/** From a ball's centre to the skin: its radius, plus a mount of 1 to 2 mm on a 16 mm ball. */
+const STAND_OFF_RADII = 1.2;
+
 /** An unmatched ball takes the skin normal of an estimate within this many of its radii. */
 const MAX_NEIGHBOR_RADII = 12;
 
@@ -63,7 +66,8 @@ export function labelMarkers(
     const siteKey = key ?? findNearestKey(marker, unmatchedEstimates);
     const bodyNormal = marker.isBall && siteKey ? normals.get(siteKey) : undefined;
     const normal = bodyNormal && flipAxes(bodyNormal);
-    const base = normal && { x: x - normal.x * radiusPx, y: y - normal.y * radiusPx };
+    const standOffPx = STAND_OFF_RADII * radiusPx;
+    const base = normal && { x: x - normal.x * standOffPx, y: y - normal.y * standOffPx };
     return { x, y, radiusPx, base, key };
   });
   const landmarks = markers.flatMap(({ key, x, y, base = { x, y } }): Landmark[] =>

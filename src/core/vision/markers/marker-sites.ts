@@ -23,7 +23,7 @@ const SHOULDER_NORMAL = { x: 0.7, y: 0.7 };
 const SIDE_SITES: readonly MarkerSite[] = [
   { key: "tragus", x: 10, y: 157 },
   { key: "C7", x: 0, y: 146, normal: { x: -0.87, y: 0.5 } },
-  { key: "acromion", x: 6, y: 140, normal: { x: 0.15, y: 0.85 } },
+  { key: "acromion", x: 6, y: 140, normal: { x: 0.15, y: 0.8 } },
   { key: "thoracic_apex", x: -7, y: 130, normal: { x: -1, y: 0 } },
   { key: "T12", x: -5, y: 114, normal: { x: -0.98, y: -0.2 } },
   { key: "lumbar_apex", x: -3, y: 106, normal: { x: -1, y: 0 } },

@@ -5,7 +5,7 @@ import { fitSimilarity, type PointPair } from "./similarity";
 
 /**
  * Returns the skin's outward normal at each site that has one, turned with the trunk. A ball's base
- * lies one radius against that normal. `pointsByKey` and the result are in the body frame.
+ * lies against that normal. `pointsByKey` and the result are in the body frame.
  */
 export function computeSkinNormals(
   sites: readonly MarkerSite[],
