@@ -2,6 +2,7 @@ import { getExportMasks, renderMaskedPicture } from "../../../core/device/pictur
 import type { Photo } from "../../../core/model/photo";
 import type { UnitSystem } from "../../../core/model/settings";
 import type { AppServices } from "../../../core/services";
+import { ensureFacesDetected } from "../../placement/store/face-detection";
 import { loadSession } from "../../sessions/store/session-store";
 import { getSettings } from "../../settings/store/settings-store";
 import { canUseTool } from "../../subscription/store/entitlement";
@@ -45,8 +46,9 @@ export async function createExportContext(services: AppServices): Promise<Export
 
     async loadMaskedPhoto(sessionId, photoId, maxSidePx) {
       const session = await loadSession(storage, sessionId);
-      const photo = session?.photos.find(({ id }) => id === photoId);
-      if (!photo?.uri) return undefined;
+      const storedPhoto = session?.photos.find(({ id }) => id === photoId);
+      if (!storedPhoto?.uri) return undefined;
+      const photo = await ensureFacesDetected(services, sessionId, storedPhoto);
       if (!getExportMasks(photo)) throw new UndecidedMaskError(sessionId, photo);
       return toDataUri((await renderMaskedPicture(device, photo, maxSidePx)).bytes);
     },

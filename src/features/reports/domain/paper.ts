@@ -30,7 +30,7 @@ export const PAPER_TEXT_STYLES = {
   body: { font: "body", fontSize: 10, lineHeight: 14, color: text },
   label: { font: "bodyStrong", fontSize: 8.5, lineHeight: 11, color: muted },
   caption: { font: "body", fontSize: 8.5, lineHeight: 11, color: muted },
-  footnote: { font: "body", fontSize: 8, lineHeight: 11, color: muted },
+  footnote: { font: "body", fontSize: 7.8, lineHeight: 11, color: muted },
 } as const;
 
 export type PaperTextStyle = keyof typeof PAPER_TEXT_STYLES;
