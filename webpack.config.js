@@ -36,7 +36,7 @@ module.exports = ({ entry = "release" } = {}, { mode = "production" } = {}) => (
     type: "filesystem",
     name: `${entry}-${mode}`,
     cacheDirectory: path.join(__dirname, ".build/webpack-cache"),
-    buildDependencies: { config: [__filename] },
+    buildDependencies: { config: [__filename, require.resolve("./babel.config.js")] },
   },
   resolve: {
     alias: { "react-native$": "react-native-web" },

@@ -1,5 +1,5 @@
 import type { Photo } from "../model/photo";
-import type { BodyArea, Flag, PhotoView, Point, Side, Unit } from "../model/primitives";
+import type { Flag, PhotoView, Point, Side, Unit } from "../model/primitives";
 
 /** An inclusive interval; an open end is ±Infinity. */
 export type Range = readonly [min: number, max: number];
@@ -71,7 +71,6 @@ export interface Measure {
   readonly findings?: { readonly low?: Finding; readonly high?: Finding };
   /** A caveat that accompanies every result, including a normal one. */
   readonly caveat?: string;
-  readonly exerciseArea?: BodyArea;
 }
 
 export interface LandmarkGroup {

@@ -26,7 +26,6 @@ function defineSidewaysLean(pelvisBaseKey: string, topKey: string): Measure {
     directions: { negative: "leaning left", zero: "upright", positive: "leaning right" },
     positiveSide: "right",
     findings: { low: finding, high: finding },
-    exerciseArea: "core",
   };
 }
 
@@ -65,7 +64,6 @@ const defineKneeAlignment = (side: Side): Measure => ({
       text: "The knee sits inside the line from hip to ankle (valgus, or knock knee), which puts more load on its outer side.",
     },
   },
-  exerciseArea: "legs",
 });
 
 const defineRearfoot = (side: Side): Measure => ({
@@ -88,7 +86,6 @@ const defineRearfoot = (side: Side): Measure => ({
       text: "The heel angles outward more than usual, which often goes with a lower arch.",
     },
   },
-  exerciseArea: "feet",
 });
 
 export const KNEE_ALIGNMENTS = [defineKneeAlignment("left"), defineKneeAlignment("right")];

@@ -41,7 +41,6 @@ const HEAD_TILT_DETAILS: LevelDetails = {
     title: "Tilted head",
     text: "The head tips to one side. This is often a habit, and can go with tighter neck muscles on that side.",
   },
-  exerciseArea: "neck",
 };
 export const HEAD_TILT_FRONT = defineLevel("eye", HEAD_TILT_DETAILS);
 export const HEAD_TILT_BACK = defineLevel("ear", HEAD_TILT_DETAILS);
@@ -57,7 +56,6 @@ export const SHOULDER_LEVEL = defineLevel("acromion", {
     title: "Uneven shoulders",
     text: "One shoulder sits lower than the other. A small difference is common, often on the side of the dominant hand.",
   },
-  exerciseArea: "shoulders",
 });
 
 export const SCAPULA_LEVEL = defineLevel("scapula", {
@@ -71,7 +69,6 @@ export const SCAPULA_LEVEL = defineLevel("scapula", {
     title: "Uneven shoulder blades",
     text: "One shoulder blade sits lower than the other, which can reflect how the muscles around it hold it.",
   },
-  exerciseArea: "shoulders",
 });
 
 const PELVIS_LEVEL_DETAILS = {
@@ -81,7 +78,6 @@ const PELVIS_LEVEL_DETAILS = {
     title: "Uneven pelvis",
     text: "One side of the pelvis sits lower. Standing with more weight on one leg has this effect, and so can a difference in leg length.",
   },
-  exerciseArea: "core",
 } as const;
 
 export const PELVIS_LEVEL_FRONT = defineLevel("asis", {

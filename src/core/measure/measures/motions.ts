@@ -1,4 +1,4 @@
-import type { BodyArea, Side } from "../../model/primitives";
+import type { Side } from "../../model/primitives";
 import { computeBend, computeLean, computeLevel } from "../formulas";
 import { wrapDegrees } from "../geometry";
 import { toPairKeys } from "../landmark-catalog";
@@ -20,7 +20,6 @@ export interface Motion {
   readonly plane: "side" | "front" | "back";
   /** A limb is measured on each side from anatomical zero; the spine, from a neutral photo. */
   readonly region: "limb" | "spine";
-  readonly exerciseArea: BodyArea;
   readonly positive: Movement;
   readonly negative?: Movement;
   /** The joint angle, positive in the direction of `positive`. */
@@ -42,7 +41,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Neck forward and back",
     plane: "side",
     region: "spine",
-    exerciseArea: "neck",
     positive: {
       key: "neck_flexion",
       name: "Neck flexion",
@@ -67,7 +65,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Neck side bend",
     plane: "front",
     region: "spine",
-    exerciseArea: "neck",
     positive: {
       key: "neck_bend_right",
       name: "Neck bend right",
@@ -91,7 +88,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Shoulder forward and back",
     plane: "side",
     region: "limb",
-    exerciseArea: "shoulders",
     positive: {
       key: "shoulder_flexion",
       name: "Shoulder flexion",
@@ -119,7 +115,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Shoulder sideways",
     plane: "front",
     region: "limb",
-    exerciseArea: "shoulders",
     positive: {
       key: "shoulder_abduction",
       name: "Shoulder abduction",
@@ -145,7 +140,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Elbow",
     plane: "side",
     region: "limb",
-    exerciseArea: "shoulders",
     positive: {
       key: "elbow_flexion",
       name: "Elbow flexion",
@@ -170,7 +164,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Trunk forward and back",
     plane: "side",
     region: "spine",
-    exerciseArea: "back",
     positive: {
       key: "trunk_flexion",
       name: "Trunk flexion",
@@ -194,7 +187,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Trunk side bend",
     plane: "back",
     region: "spine",
-    exerciseArea: "back",
     positive: {
       key: "trunk_bend_right",
       name: "Trunk bend right",
@@ -218,7 +210,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Hip forward and back",
     plane: "side",
     region: "limb",
-    exerciseArea: "legs",
     positive: {
       key: "hip_flexion",
       name: "Hip flexion",
@@ -243,7 +234,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Hip sideways",
     plane: "front",
     region: "limb",
-    exerciseArea: "legs",
     positive: {
       key: "hip_abduction",
       name: "Hip abduction",
@@ -268,7 +258,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Knee",
     plane: "side",
     region: "limb",
-    exerciseArea: "legs",
     positive: {
       key: "knee_flexion",
       name: "Knee flexion",
@@ -293,7 +282,6 @@ export const MOTIONS: readonly Motion[] = [
     name: "Ankle",
     plane: "side",
     region: "limb",
-    exerciseArea: "feet",
     positive: {
       key: "ankle_dorsiflexion",
       name: "Ankle dorsiflexion",

@@ -79,6 +79,5 @@ export function defineSymmetry(baseKey: string, partName: string, tilt?: Measure
     directions: LEVEL_DIRECTIONS,
     positiveSide: "right",
     findings: { low: finding, high: finding },
-    exerciseArea: tilt?.exerciseArea,
   };
 }

@@ -26,7 +26,6 @@ export const CRANIOVERTEBRAL: Measure = {
       text: "The head sits in front of the shoulders, a pattern known as forward head posture. It is common with long hours at a screen and asks more of the neck muscles.",
     },
   },
-  exerciseArea: "neck",
 };
 
 export const FORWARD_SHOULDER: Measure = {
@@ -48,7 +47,6 @@ export const FORWARD_SHOULDER: Measure = {
       text: "The shoulder sits well in front of the base of the neck. Rounded shoulders often go with a tight chest and less active upper back muscles.",
     },
   },
-  exerciseArea: "shoulders",
 };
 
 export const TRUNK_LEAN_SIDE: Measure = {
@@ -74,7 +72,6 @@ export const TRUNK_LEAN_SIDE: Measure = {
       text: "The shoulders sit in front of the hips, so the back muscles work harder to hold the trunk up.",
     },
   },
-  exerciseArea: "core",
 };
 
 // Twice the bend is the angle of the circular arc through the three points.
@@ -102,7 +99,6 @@ export const KYPHOSIS: Measure = {
     },
   },
   caveat: SURFACE_CURVE_CAVEAT,
-  exerciseArea: "back",
 };
 
 export const LORDOSIS: Measure = {
@@ -129,7 +125,6 @@ export const LORDOSIS: Measure = {
     },
   },
   caveat: SURFACE_CURVE_CAVEAT,
-  exerciseArea: "back",
 };
 
 export const PELVIC_TILT: Measure = {
@@ -156,7 +151,6 @@ export const PELVIC_TILT: Measure = {
       text: "The pelvis tips forward more than usual, which deepens the hollow of the low back.",
     },
   },
-  exerciseArea: "core",
 };
 
 export const KNEE_HYPEREXTENSION: Measure = {
@@ -179,5 +173,4 @@ export const KNEE_HYPEREXTENSION: Measure = {
       text: "The knee locks back past straight, resting on its ligaments more than on its muscles.",
     },
   },
-  exerciseArea: "legs",
 };

@@ -52,7 +52,6 @@ function defineMovementMeasure(motion: Motion, movement: Movement, side?: Side):
         text: "The movement stops short of the usual range. Stiffness, pain or caution can each limit it.",
       },
     },
-    exerciseArea: motion.exerciseArea,
   };
 }
 

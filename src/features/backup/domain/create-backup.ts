@@ -7,11 +7,12 @@ import type { Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
 import { listSettingsFiles } from "../../../core/model/settings";
 import { listVideoFiles } from "../../../core/model/video-analysis";
-import type { StorageServices } from "../../../core/services";
+import type { AppServices } from "../../../core/services";
 import { FORMAT_VERSION } from "../../../core/storage/record-codec";
 import { getTimestamp } from "../../../core/text/dates";
+import { ensureFacesDetected } from "../../placement/store/face-detection";
 import { MAX_PHOTO_SIDE_PX } from "../../sessions/domain/create-photo";
-import { readCaseload, toArchivableSession } from "./backup-contents";
+import { readCaseload, removePicture, toArchivableSession } from "./backup-contents";
 import {
   type BackupManifest,
   getFileEntry,
@@ -25,15 +26,15 @@ class BackupStaging {
   readonly directory = `backup/${createId()}`;
   readonly entryPaths: string[] = [];
 
-  constructor(private readonly device: StorageServices["device"]) {}
+  constructor(private readonly services: AppServices) {}
 
   addEntry(entryPath: string, content: Uint8Array | string): Promise<void> {
     this.entryPaths.push(entryPath);
-    return this.device.cache.write(`${this.directory}/${entryPath}`, content);
+    return this.services.device.cache.write(`${this.directory}/${entryPath}`, content);
   }
 
   async addStoredFiles(filePaths: readonly string[]): Promise<void> {
-    const { cache, files } = this.device;
+    const { cache, files } = this.services.device;
     for (const filePath of filePaths) {
       this.entryPaths.push(getFileEntry(filePath));
       await cache.copyFrom(
@@ -47,25 +48,29 @@ class BackupStaging {
   async addSession(storedSession: Session): Promise<Session> {
     const session = toArchivableSession(storedSession);
     const photos: Photo[] = [];
-    for (const photo of session.photos) photos.push(await this.addPhoto(photo));
+    for (const photo of session.photos) photos.push(await this.addPhoto(session.id, photo));
     await this.addStoredFiles(session.videos.flatMap(listVideoFiles));
     return { ...session, photos };
   }
 
-  private async addPhoto(photo: Photo): Promise<Photo> {
-    if (!photo.uri) return photo;
-    const { bytes } = await renderMaskedPicture(this.device, photo, MAX_PHOTO_SIDE_PX);
-    await this.addEntry(getFileEntry(photo.uri), bytes);
+  private async addPhoto(sessionId: string, storedPhoto: Photo): Promise<Photo> {
+    const { device } = this.services;
+    const path = storedPhoto.uri;
+    if (!path || !(await device.files.exists(path))) return removePicture(storedPhoto);
+    const photo = await ensureFacesDetected(this.services, sessionId, storedPhoto);
+    const { bytes } = await renderMaskedPicture(device, photo, MAX_PHOTO_SIDE_PX);
+    await this.addEntry(getFileEntry(path), bytes);
     return { ...photo, maskFixed: true };
   }
 }
 
 /** Writes an encrypted backup into the cache. `onProgress` receives a fraction from 0 to 1. */
 export async function createBackup(
-  { device, storage }: StorageServices,
+  services: AppServices,
   password: string,
   onProgress?: (progress: number) => void,
 ): Promise<ExportFile> {
+  const { device, storage } = services;
   const caseload = await readCaseload(storage);
   const settings = await storage.settings.get();
   const { logoUri, bannerUri, contactText } = settings;
@@ -78,7 +83,7 @@ export async function createBackup(
     branding: { logoUri, bannerUri, contactText },
   };
 
-  const staging = new BackupStaging(device);
+  const staging = new BackupStaging(services);
   // The last step is the encryption.
   const stepCount = caseload.flatMap(({ sessions }) => sessions).length + 1;
   let finishedStepCount = 0;
