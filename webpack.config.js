@@ -47,7 +47,12 @@ module.exports = ({ entry = "release" } = {}, { mode = "production" } = {}) => (
   module: {
     rules: [
       // React Navigation's ES modules call require() and omit file extensions.
-      { test: /\.m?js$/, type: "javascript/auto", resolve: { fullySpecified: false } },
+      {
+        test: /\.m?js$/,
+        dependency: { not: ["url"] },
+        type: "javascript/auto",
+        resolve: { fullySpecified: false },
+      },
       {
         test: /\.[jt]sx?$/,
         include: (file) => !file.includes("node_modules") || UNCOMPILED_PACKAGES.test(file),
