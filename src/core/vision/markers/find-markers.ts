@@ -1,11 +1,12 @@
-import { scaleRectOutward, toRect } from "../../drawing/sizes";
+import { toRect } from "../../drawing/sizes";
 import { getDistance } from "../../measure/geometry";
-import type { Point, Rect } from "../../model/primitives";
-import type { PixelBuffer, PixelSource } from "../pixels";
+import type { Point } from "../../model/primitives";
+import type { PixelSource } from "../pixels";
 import { hasBallShading } from "./ball-shading";
 import { findSpots, type Spot, SPOT_EDGE_SHARE } from "./find-spots";
 import { isFoliage } from "./foliage";
 import { type GreenBlob, measureBlob } from "./measure-blob";
+import { readSampledRegion, type SampledRegion } from "./sampled-region";
 
 /** The longer side of the overview, which samples every marker wider than 1/350 of that side. */
 const OVERVIEW_SIDE_PX = 512;
@@ -35,59 +36,50 @@ export interface DetectedMarker extends Point {
   readonly isBall: boolean;
 }
 
-type Candidate = DetectedMarker & Pick<GreenBlob, "isRound" | "aspectRatio">;
-
-/** Reads one pixel of every `step` × `step` block of `region`. */
-function readSampled(source: PixelSource, region: Rect, step: number): PixelBuffer {
-  const width = Math.ceil(region.w / step);
-  const height = Math.ceil(region.h / step);
-  return source.read(
-    { ...region, w: width * step, h: height * step },
-    { width, height },
-    "nearest",
-  );
-}
+type Candidate = DetectedMarker & GreenBlob;
 
 const isWholeAndRound = (blob: GreenBlob | undefined) => blob?.isRound && !blob.touchesEdge;
 
-/** Measures a `spot` of the overview in a window around it. */
-function measureCandidate(source: PixelSource, spot: Spot, step: number): Candidate | undefined {
-  const { center, peak, greenness } = spot;
-  const reach = spot.diameter + WINDOW_MARGIN;
-  const region = scaleRectOutward(
-    { x: center.x - reach, y: center.y - reach, w: 2 * reach, h: 2 * reach },
+function readWindow(source: PixelSource, overview: SampledRegion, spot: Spot): SampledRegion {
+  const { x, y } = overview.toImagePoint(spot.center);
+  const reach = (spot.diameter + WINDOW_MARGIN) * overview.step;
+  const step = Math.ceil((spot.diameter * overview.step) / MAX_SAMPLES_ACROSS_SPOT);
+  return readSampledRegion(
+    source,
+    { x: x - reach, y: y - reach, w: 2 * reach, h: 2 * reach },
     step,
   );
-  const windowStep = Math.ceil((spot.diameter * step) / MAX_SAMPLES_ACROSS_SPOT);
-  const pixels = readSampled(source, region, windowStep);
-  const seed = {
-    x: (peak.x * step - region.x) / windowStep,
-    y: (peak.y * step - region.y) / windowStep,
-  };
+}
+
+function measureCandidate(
+  source: PixelSource,
+  overview: SampledRegion,
+  spot: Spot,
+): Candidate | undefined {
+  const { pixels, step, toImagePoint, toSamplePoint } = readWindow(source, overview, spot);
+  const seed = toSamplePoint(overview.toImagePoint(spot.peak));
 
   let blob = measureBlob(pixels, seed);
   if (!isWholeAndRound(blob)) {
     // A marker that touches a duller green, such as a mat or a shirt, is the blob's greenest part.
-    const core = measureBlob(pixels, seed, greenness * SPOT_EDGE_SHARE);
+    const core = measureBlob(pixels, seed, spot.greenness * SPOT_EDGE_SHARE);
     if (isWholeAndRound(core)) blob = core;
   }
   if (!blob || blob.touchesEdge || blob.radiusPx < MIN_RADIUS_PX) return undefined;
   return {
-    x: region.x + blob.x * windowStep,
-    y: region.y + blob.y * windowStep,
-    radiusPx: blob.radiusPx * windowStep,
-    greenness,
+    ...blob,
+    ...toImagePoint(blob),
+    radiusPx: blob.radiusPx * step,
+    greenness: spot.greenness,
     isBall: hasBallShading(pixels, blob),
-    isRound: blob.isRound,
-    aspectRatio: blob.aspectRatio,
   };
 }
 
-function listCandidates(source: PixelSource, step: number): Candidate[] {
-  const candidates = findSpots(readSampled(source, toRect(source), step))
+function listCandidates(source: PixelSource, overview: SampledRegion): Candidate[] {
+  const candidates = findSpots(overview.pixels)
     .filter(({ diameter }) => diameter <= MAX_SPOT_DIAMETER)
     .slice(0, MAX_WINDOW_COUNT)
-    .flatMap((spot) => measureCandidate(source, spot, step) ?? []);
+    .flatMap((spot) => measureCandidate(source, overview, spot) ?? []);
   // A blob with two peaks is measured twice.
   return candidates.filter(
     (candidate) =>
@@ -98,7 +90,7 @@ function listCandidates(source: PixelSource, step: number): Candidate[] {
 /** Finds the green markers of a picture, greenest first, without reading it whole. */
 export function findMarkers(source: PixelSource): DetectedMarker[] {
   const step = Math.ceil(Math.max(source.width, source.height) / OVERVIEW_SIDE_PX);
-  const candidates = listCandidates(source, step);
+  const candidates = listCandidates(source, readSampledRegion(source, toRect(source), step));
   return candidates.filter(
     (candidate) => candidate.isRound && !isFoliage(candidate, candidates, FOLIAGE_RADIUS * step),
   );

@@ -6,10 +6,11 @@ const MIN_LEAF_ASPECT_RATIO = 1.5;
 const MAX_CIRCLE_ASPECT_RATIO = 1.2;
 
 /** A leaf has neighbours with at least this share of its greenness. */
-const MIN_GREENNESS_SHARE = 0.6;
+const MIN_GREENNESS_SHARE = 0.7;
 
 type Candidate = Pick<GreenBlob, "x" | "y" | "isRound" | "aspectRatio"> & {
   readonly greenness: number;
+  readonly isBall: boolean;
 };
 
 const isLeafShaped = ({ isRound, aspectRatio }: Candidate) =>
@@ -29,6 +30,6 @@ export function isFoliage(
   const leaves = neighbors.filter(isLeafShaped);
   const isDistinct =
     candidate.aspectRatio <= MAX_CIRCLE_ASPECT_RATIO &&
-    leaves.every(({ greenness }) => greenness < candidate.greenness);
+    (candidate.isBall || leaves.every(({ greenness }) => greenness < candidate.greenness));
   return !isDistinct && leaves.length >= Math.max(MIN_LEAF_COUNT, neighbors.length / 2);
 }

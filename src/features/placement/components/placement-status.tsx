@@ -22,19 +22,23 @@ export function PlacementStatus({ placement }: { readonly placement: Placement }
     );
   }
   if (!notice) return null;
+
+  const needsDecision = notice.otherView !== undefined;
+  const buttons = actions.map((action, index) => (
+    <Button
+      key={action.label}
+      {...action}
+      variant={needsDecision && index === 0 ? "primary" : "secondary"}
+      compact
+    />
+  ));
   return (
-    <Notice kind={notice.kind} message={notice.message}>
-      {actions.map((action, index) => (
-        <Button
-          key={action.label}
-          {...action}
-          variant={notice.otherView && index === 0 ? "primary" : "secondary"}
-          compact
-        />
-      ))}
-      {!notice.otherView && (
-        <Button label="Dismiss" variant="text" compact onPress={placement.dismissNotice} />
-      )}
+    <Notice
+      kind={notice.kind}
+      message={notice.message}
+      onDismiss={needsDecision ? undefined : placement.dismissNotice}
+    >
+      {buttons.length > 0 && buttons}
     </Notice>
   );
 }

@@ -26,12 +26,11 @@ export function setPhotoMode(session: Session, photo: Photo, mode: Mode | undefi
 /** Adds the landmarks that `photo` lacks, so a point that the user has placed stays. */
 export function addPlacedPoints(session: Session, photo: Photo, placed: PlacedPoints): void {
   const added = placed.landmarks.filter(({ key }) => !findLandmark(photo.landmarks, key));
+  const isMostlyHandPlaced = photo.landmarks.length >= added.length;
   photo.landmarks.push(...added);
   photo.markers = placed.markers;
-  const mode = (["green", "auto"] as const).find((candidate) =>
-    added.some(({ source }) => source === candidate),
-  );
-  setPhotoMode(session, photo, mode ?? "manual");
+  const automaticMode = added.some(({ source }) => source === "green") ? "green" : "auto";
+  setPhotoMode(session, photo, isMostlyHandPlaced ? "manual" : automaticMode);
 }
 
 /**

@@ -46,6 +46,13 @@ export function usePlacement(session: Session, photo: Photo, slot: PhotoSlot): P
   }, [isPending, photo.uri, photo.slotId]);
   useFaceDetection(session.id, photo, !isPending);
 
+  // A notice covers part of the photo, so it gives way once the user places a point.
+  const handPlacedCount = photo.landmarks.filter(({ source }) => source === "manual").length;
+  const closeNotice = useEffectEvent(() => dismissNotice(photo));
+  useEffect(() => {
+    if (handPlacedCount > 0) closeNotice();
+  }, [handPlacedCount]);
+
   function listActions({ action, otherView }: PlacementNotice): NoticeAction[] {
     const retake = { label: "Retake photo", onPress: () => retakePhoto(session.id, slot.id) };
     if (action === "retake") return [retake];

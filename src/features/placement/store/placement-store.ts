@@ -113,5 +113,5 @@ export function cancelPlacement(job: PlacementJob): void {
 }
 
 export function dismissNotice(photo: Photo): void {
-  setPlacementState(photo, {});
+  setPlacementState(photo, { ...getPlacementState(photo), notice: undefined });
 }
