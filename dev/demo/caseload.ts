@@ -85,7 +85,7 @@ export const DEMO_CASES: readonly DemoCase[] = [
       heightCm: 154,
       notes: "Desk work. Forward head posture, followed over six months.",
     },
-    routineExerciseIds: [],
+    routineExerciseIds: ["chin-tuck", "head-lift", "wall-angel"],
     sessions: [
       extendToFourViews(
         defineNeckSession(182, 27, 6),

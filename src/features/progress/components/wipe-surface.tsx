@@ -26,6 +26,7 @@ export function WipeSurface(props: WipeSurfaceProps) {
   const moveDivider = ({ x }: { x: number }) => onChange((100 * x) / size.width);
   const gesture = Gesture.Race(
     Gesture.Pan()
+      .withTestId("wipe-pan")
       .runOnJS(true)
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .onUpdate(moveDivider),
@@ -37,7 +38,8 @@ export function WipeSurface(props: WipeSurfaceProps) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` does not set the trait that VoiceOver needs.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={100}

@@ -21,6 +21,7 @@ import {
   type TableCell,
   type TableColumn,
 } from "../../reports/domain/table-blocks";
+import { createFileTitle } from "../../reports/session-report/view-documents";
 import { alignPhotos } from "./alignment";
 import {
   formatDifference,
@@ -141,7 +142,7 @@ const createKeyBlocks = (changes: readonly Change[]) =>
 function createTitles({ subject, sessions }: Comparison, documentName: string) {
   const period = `${formatDate(sessions.before.date)} to ${formatDate(sessions.after.date)}`;
   return {
-    fileTitle: `${subject.name} - ${documentName} - ${formatDate(sessions.after.date)}`,
+    fileTitle: createFileTitle(sessions.after, subject, documentName.toLowerCase()),
     title: subject.name,
     subtitle: `${documentName}, ${period}`,
   };
@@ -157,7 +158,7 @@ export async function buildComparisonPicture(
   const viewBlocks = await createViewBlocks(context, comparison.sessions, view);
   return {
     ...titles,
-    fileTitle: `${titles.fileTitle} - ${view.slot.title}`,
+    fileTitle: `${titles.fileTitle} ${view.slot.title}`,
     blocks: [...viewBlocks, ...createKeyBlocks(view.changes)],
   };
 }

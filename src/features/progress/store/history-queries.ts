@@ -11,6 +11,8 @@ const MAX_SEARCHED_SESSIONS = 20;
 /** The JavaScript thread handles touches between two batches. */
 const READ_BATCH_SIZE = 25;
 
+const AUTOMATION_LEVELS = { manual: 0, auto: 1, green: 2 };
+
 /** A projection of the session records that skips the validation of photos and landmarks. */
 const MEASURED_SESSIONS: Table<MeasuredSession> = {
   name: SESSIONS.name,
@@ -25,8 +27,8 @@ const MEASURED_SESSIONS: Table<MeasuredSession> = {
 
 /** False when `summary` shows that its session has nothing to compare `measurement` with. */
 function canBeComparable({ testType, mode }: SessionSummary, measurement: Measurement): boolean {
-  // A session in any mode can hold a photo that fell back to manual.
-  if (measurement.mode !== "manual" && measurement.mode !== mode) return false;
+  // A session has the least automatic mode of its photos.
+  if (AUTOMATION_LEVELS[mode] > AUTOMATION_LEVELS[measurement.mode]) return false;
   if (testType === "protocol") return true;
   if (measurement.session.steps.some((step) => step.testType === testType)) return true;
   return TESTS[testType]

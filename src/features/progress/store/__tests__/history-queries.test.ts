@@ -62,9 +62,9 @@ describe("findPreviousMeasurements", () => {
     expect((await searchHistory(session)).angles).toEqual({ right: 40 });
   });
 
-  test("compares a photo that fell back to manual with manual ones", async () => {
-    const editSession = ({ photos }) => (photos[0].mode = "manual");
-    await storeSession(0, { mode: "auto", angles: { right: 40, left: 41 }, editSession });
+  test("compares by the mode of each photo", async () => {
+    const editSession = ({ photos }) => (photos[1].mode = "auto");
+    await storeSession(0, { angles: { right: 40, left: 41 }, editSession });
     const session = await storeSession(1, { angles: { right: 50, left: 51 } });
     expect((await searchHistory(session)).angles).toEqual({ right: 40 });
   });
