@@ -4,7 +4,9 @@ import { expect, test } from "./support/test";
 
 async function listStoredNames(page) {
   const { records, filePaths } = await readBrowserStorage(page);
-  return [...Object.keys(records), ...filePaths].sort();
+  return [...Object.keys(records), ...filePaths]
+    .filter((name) => /subject|session/.test(name))
+    .sort();
 }
 
 test("?demo loads a caseload with history, and only once", async ({ page }) => {

@@ -1,9 +1,5 @@
-import FileText from "lucide-react-native/icons/file-text";
-import ImageIcon from "lucide-react-native/icons/image";
-import Share2 from "lucide-react-native/icons/share-2";
-import { Button } from "../../../components/button";
-import { IconButton } from "../../../components/icon-button";
 import { Row } from "../../../components/layout";
+import { ExportButtons } from "../../reports/components/export-buttons";
 import { ExportStatus } from "../../reports/components/export-status";
 import { type ExportDestination, useExporter } from "../../reports/hooks/use-exporter";
 import type { ViewComparison } from "../domain/comparison";
@@ -38,30 +34,11 @@ export function ComparisonExports({ comparison, view }: ComparisonExportsProps) 
     <>
       <ExportStatus exporter={exporter} />
       <Row gap="sm">
-        <Button
-          compact
+        <ExportButtons
           fill
-          variant="secondary"
-          icon={ImageIcon}
-          label="JPEG"
-          accessibleName="Export JPEG"
           disabled={exporter.isRunning}
-          onPress={() => exportJpeg("save")}
-        />
-        <Button
-          compact
-          fill
-          icon={FileText}
-          label="PDF"
-          accessibleName="Export PDF"
-          disabled={exporter.isRunning}
-          onPress={() => exportPdf("save")}
-        />
-        <IconButton
-          icon={Share2}
-          label="Share PDF"
-          disabled={exporter.isRunning}
-          onPress={() => exportPdf("share")}
+          pdf={{ subtitle: "Every view, with charts over time", onExport: exportPdf }}
+          jpeg={{ subtitle: "This view, with its changes", onExport: exportJpeg }}
         />
       </Row>
     </>

@@ -5,7 +5,7 @@ import Svg from "react-native-svg";
 import { LAYOUT } from "../../../components/layout";
 import { FONT_FAMILIES } from "../../../core/drawing/font-families";
 import { SvgShapes } from "../../../core/drawing/svg-shapes";
-import { getDistance } from "../../../core/measure/geometry";
+import { findNearest, getDistance } from "../../../core/measure/geometry";
 import type { Measure } from "../../../core/measure/types";
 import type { Point } from "../../../core/model/primitives";
 import { usePalette } from "../../../theme/palette-provider";
@@ -117,16 +117,6 @@ const Plot = memo(function Plot({ measure, seriesList, scales }: PlotProps) {
   );
 });
 
-function findNearestSession(seriesList: readonly Series[], scales: ChartScales, point: Point) {
-  return seriesList
-    .flatMap(({ measurements }) => measurements)
-    .map((measurement) => ({
-      sessionId: measurement.session.id,
-      distance: getDistance(getChartPoint(scales, measurement), point),
-    }))
-    .reduce((a, b) => (b.distance < a.distance ? b : a));
-}
-
 interface ProgressChartProps extends Omit<PlotProps, "scales"> {
   readonly width: number;
   readonly selectedDate: string;
@@ -146,9 +136,17 @@ export function ProgressChart(props: ProgressChartProps) {
   const pressPoint = useRef<Point>({ x: 0, y: 0 });
 
   function handlePress() {
-    const { sessionId, distance } = findNearestSession(seriesList, scales, pressPoint.current);
-    onSelectSession(sessionId);
-    if (distance <= SIZES.touchTarget / 2) onOpenSession(sessionId);
+    const points = seriesList
+      .flatMap(({ measurements }) => measurements)
+      .map((measurement) => ({
+        ...getChartPoint(scales, measurement),
+        sessionId: measurement.session.id,
+      }));
+    const nearest = findNearest(points, pressPoint.current);
+    if (!nearest) return;
+    onSelectSession(nearest.sessionId);
+    const isOnPoint = getDistance(nearest, pressPoint.current) <= SIZES.touchTarget / 2;
+    if (isOnPoint) onOpenSession(nearest.sessionId);
   }
 
   return (

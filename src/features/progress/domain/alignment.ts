@@ -1,9 +1,9 @@
-import { getDistance, rotatePoint } from "../../../core/measure/geometry";
+import { getBounds, getDistance, rotatePoint } from "../../../core/measure/geometry";
 import { createPointLookup, findLandmark } from "../../../core/measure/landmarks";
 import { estimateHeadRect } from "../../../core/measure/masks";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
-import type { Point, Rect, Size } from "../../../core/model/primitives";
+import type { Point, Size } from "../../../core/model/primitives";
 import { type Pair, STAGES } from "./session-pair";
 
 // Anchors in order of preference: the closer to the ground, the less posture moves a landmark.
@@ -107,14 +107,6 @@ function listFramedPoints({ landmarks, widthPx, heightPx }: Photo): Point[] {
       { x, y: y + h },
       { x: x + w, y: y + h },
     ]);
-}
-
-function getBounds(points: readonly Point[]): Rect {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  const x = Math.min(...xs);
-  const y = Math.min(...ys);
-  return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y };
 }
 
 /**

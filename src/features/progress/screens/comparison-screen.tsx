@@ -43,6 +43,13 @@ export function ComparisonScreen({
   const { subject, timeline, selection, views } = comparison;
   const view = views.find(({ slot }) => slot.id === slotId) ?? findMostChangedView(views);
   const Stack = isWide ? Row : Column;
+
+  function selectSessions(nextIds: SessionIds) {
+    // Without this, the view would jump to the one that changed most in the new pair.
+    setSlotId(view?.slot.id);
+    navigation.dispatch(CommonActions.setParams(nextIds));
+  }
+
   return (
     <Screen
       title={TITLE}
@@ -52,11 +59,7 @@ export function ComparisonScreen({
     >
       <Stack gap="xl" align="stretch">
         <Column gap="md" fill={isWide}>
-          <SessionPairPicker
-            timeline={timeline}
-            value={selection}
-            onChange={(ids) => navigation.dispatch(CommonActions.setParams(ids))}
-          />
+          <SessionPairPicker timeline={timeline} value={selection} onChange={selectSessions} />
           {views.length > 1 && (
             <ChipGroup
               label="View"
