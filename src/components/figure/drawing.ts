@@ -1,3 +1,4 @@
+import { getBounds } from "../../core/measure/geometry";
 import type { Point, Rect } from "../../core/model/primitives";
 
 /** A path in figure space. It is closed when it has a `fill`. */
@@ -15,21 +16,8 @@ const roundCoordinate = (value: number) => Math.round(value * 100) / 100;
 
 /** Returns the bounding box of `drawing`, grown by `margin`. Its `y` is its bottom edge. */
 export function getDrawingBounds(drawing: Drawing, margin = 0): Rect {
-  let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const { points } of drawing) {
-    for (const { x, y } of points) {
-      left = Math.min(left, x);
-      right = Math.max(right, x);
-      bottom = Math.min(bottom, y);
-      top = Math.max(top, y);
-    }
-  }
-  return {
-    x: left - margin,
-    y: bottom - margin,
-    w: right - left + 2 * margin,
-    h: top - bottom + 2 * margin,
-  };
+  const { x, y, w, h } = getBounds(drawing.flatMap(({ points }) => points));
+  return { x: x - margin, y: y - margin, w: w + 2 * margin, h: h + 2 * margin };
 }
 
 /** SVG's y axis points down, so `toViewBox` and `toPathData` negate y. */

@@ -3,7 +3,7 @@ import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import Svg, { Circle, G } from "react-native-svg";
 import { isSideView } from "../../core/measure/body-frame";
 import { VIEW_LABELS } from "../../core/measure/format";
-import { clamp, getDistance } from "../../core/measure/geometry";
+import { clamp, findNearest } from "../../core/measure/geometry";
 import { getLandmarkName } from "../../core/measure/landmarks";
 import type { Photo } from "../../core/model/photo";
 import type { PhotoView, Point, Rect } from "../../core/model/primitives";
@@ -58,7 +58,9 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
     return { drawing, positions: locateLandmarks(figure) };
   }, [view, cameraEnd, palette]);
 
-  const markers = [...positions].filter(([key]) => landmarkKeys.includes(key));
+  const markers = [...positions]
+    .filter(([key]) => landmarkKeys.includes(key))
+    .map(([key, point]) => ({ key, ...point }));
   const activePoint = activeKey ? positions.get(activeKey) : undefined;
   const wholeFrame = view === "bend" ? BENT_FRAME : STANDING_FRAME;
   const frame = activePoint && !onPressLandmark ? getCloseUpFrame(activePoint) : wholeFrame;
@@ -71,10 +73,8 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
       x: frame.x + nativeEvent.locationX * cmPerPx,
       y: frame.y + frame.h - nativeEvent.locationY * cmPerPx,
     };
-    const [nearest] = markers
-      .map(([key, point]) => ({ key, distancePx: getDistance(point, tap) / cmPerPx }))
-      .sort((a, b) => a.distancePx - b.distancePx);
-    if (nearest && nearest.distancePx <= SIZES.touchTarget) onPressLandmark?.(nearest.key);
+    const nearest = findNearest(markers, tap, SIZES.touchTarget * cmPerPx);
+    if (nearest) onPressLandmark?.(nearest.key);
   }
 
   return (
@@ -94,7 +94,7 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
             stroke={MARKER_COLORS.outline}
             strokeWidth={markerRadius / 3}
           >
-            {markers.map(([key, { x, y }]) => (
+            {markers.map(({ key, x, y }) => (
               <Circle key={key} cx={x} cy={-y} r={markerRadius} />
             ))}
           </G>
