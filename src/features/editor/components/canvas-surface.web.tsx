@@ -56,6 +56,11 @@ function findFocusedAction(event: KeyboardEvent, { commands }: CanvasSurfaceProp
   return event.ctrlKey || event.metaKey ? undefined : actions[event.key];
 }
 
+/** The click that follows a tap would hit whatever the tap has opened, such as a backdrop. */
+function suppressClick(event: TouchEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 /** Connects the keyboard and the mouse wheel to the canvas. */
 export function CanvasSurface(props: CanvasSurfaceProps) {
   const surfaceRef = useRef<HTMLDivElement>(null);
@@ -84,6 +89,7 @@ export function CanvasSurface(props: CanvasSurfaceProps) {
     const options = { signal: controller.signal, passive: false };
     document.addEventListener("keydown", handleKeyDown, options);
     surfaceRef.current?.addEventListener("wheel", handleWheel, options);
+    surfaceRef.current?.addEventListener("touchend", suppressClick, options);
     return () => controller.abort();
   }, []);
 
