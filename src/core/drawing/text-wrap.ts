@@ -3,7 +3,8 @@ import { measureText, type TextFont } from "./text-metrics";
 /** A flag, or a character with its combining marks, skin tone and joined emoji. */
 const GRAPHEME_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gu;
 
-const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF]/u;
+/** True when the first letter of `text` is from a script such as Arabic or Hebrew. */
+export const isRightToLeft = (text: string) => /^\P{L}*[\u0590-\u08FF]/u.test(text);
 
 /** Sets the base direction of `line`, so that its final punctuation falls on the left. */
 const embedRightToLeft = (line: string) => `\u202B${line}\u202C`;
@@ -30,7 +31,7 @@ function wrapParagraph(paragraph: string, font: TextFont, maxWidth: number): str
     pieces?.forEach((piece, index) => appendText(index === 0 ? " " : "", piece));
   }
   lines.push(line);
-  return STARTS_RIGHT_TO_LEFT.test(paragraph) ? lines.map(embedRightToLeft) : lines;
+  return isRightToLeft(paragraph) ? lines.map(embedRightToLeft) : lines;
 }
 
 /** Breaks `text` at line feeds, at spaces, and inside any word that is wider than `maxWidth`. */

@@ -7,39 +7,31 @@ import { Column, Row } from "../../../components/layout";
 import { Notice } from "../../../components/notice";
 import { Text } from "../../../components/text";
 import { useAsyncAction } from "../../../components/use-async-action";
-import { importPicture } from "../../../core/device/pictures/import-picture";
 import { useServices } from "../../../core/services";
-import { BRANDING_DIRECTORY } from "../../../core/storage/file-paths";
 import { updateSettings, useSetting } from "../../settings/store/settings-store";
+import { storeBrandingPicture } from "../domain/store-branding-picture";
 
+// Every page embeds these pictures, so they are stored no larger than print needs.
 const FIELDS = {
-  logoUri: { name: "Logo", hint: "Top left of every page", maxSidePx: 500 },
+  logoUri: { name: "Logo", hint: "Top left of every page", maxSizePx: { width: 750, height: 220 } },
   bannerUri: {
     name: "Banner",
     hint: "A strip 8 times as wide as it is tall fills the page's width",
-    maxSidePx: 1200,
+    maxSizePx: { width: 1280, height: 160 },
   },
 };
 
 export function BrandingPictureField({ settingKey }: { readonly settingKey: keyof typeof FIELDS }) {
-  const { name, hint, maxSidePx } = FIELDS[settingKey];
-  const { device, storage } = useServices();
+  const { name, hint, maxSizePx } = FIELDS[settingKey];
+  const services = useServices();
   const isSet = useSetting(settingKey) !== undefined;
 
   const selection = useAsyncAction(async () => {
-    const sourceUri = await device.gallery.pickMedia("photo");
+    const sourceUri = await services.device.gallery.pickMedia("photo");
     if (!sourceUri) return;
-    const picture = await importPicture(device.pictures, sourceUri, {
-      maxSidePx,
-      format: "png",
-    }).finally(() => device.discardTemporaryFile(sourceUri));
-    try {
-      const path = await storage.database.reserveFile(BRANDING_DIRECTORY, "png");
-      await device.files.moveFrom(picture.uri, path);
-      await updateSettings({ [settingKey]: path });
-    } finally {
-      await device.discardTemporaryFile(picture.uri);
-    }
+    await updateSettings({
+      [settingKey]: await storeBrandingPicture(services, sourceUri, maxSizePx),
+    });
   });
 
   const verb = isSet ? "Change" : "Choose";

@@ -15,7 +15,7 @@ export function ExportStatus({ exporter: { state, cancel } }: { readonly exporte
   if (state.status === "idle") return null;
   if (state.status === "failed") return <Notice kind="error" message={state.message} />;
   if (state.status === "needsMask")
-    return <MaskPrompt error={state.error} onDecided={state.retry} />;
+    return <MaskPrompt error={state.error} onDecided={state.retry} onCancel={cancel} />;
   return (
     <Row gap="md">
       {state.capture && <DrawingCapture key={state.capture.id} request={state.capture} />}

@@ -12,10 +12,11 @@ interface MaskPromptProps {
   readonly error: UndecidedMaskError;
   /** Called after the user has confirmed that no face shows. */
   onDecided(): void;
+  onCancel?(): void;
 }
 
 /** Asks for the mask decision that an export is waiting for. */
-export function MaskPrompt({ error: { sessionId, photo }, onDecided }: MaskPromptProps) {
+export function MaskPrompt({ error: { sessionId, photo }, onDecided, onCancel }: MaskPromptProps) {
   const navigation = useNavigation();
 
   function confirmNoFace() {
@@ -29,6 +30,7 @@ export function MaskPrompt({ error: { sessionId, photo }, onDecided }: MaskPromp
       <Column fill>
         <Notice
           kind="warning"
+          onDismiss={onCancel}
           message="No face was found in this photo. If one shows, cover it before exporting."
         >
           <Button

@@ -100,9 +100,12 @@ export function listMeasureBlocks({ measures, rulers }: ReportView, width: numbe
 }
 
 /** Lists the numbered notes to which the measure blocks of `view` refer, and what was left out. */
-export function listFootnoteBlocks({ measures, notAssessedText }: ReportView): Block[] {
+export function listFootnoteBlocks(
+  { measures, notAssessedText }: ReportView,
+  width: number,
+): Block[] {
   const notes = listFootnotes(measures).map((text, index) => `[${index + 1}] ${text}`);
   return [notes.join(" "), notAssessedText ?? ""]
     .filter(Boolean)
-    .map((text) => createTextBlock(text, { style: "caption", spaceBefore: 7 }));
+    .map((text) => createTextBlock(text, { style: "caption", width, spaceBefore: 7 }));
 }

@@ -1,6 +1,8 @@
+import { isRightToLeft } from "../../../core/drawing/text-wrap";
+import { getMeasureTitle, VIEW_LABELS } from "../../../core/measure/format";
 import type { Session } from "../../../core/model/session";
 import type { Subject } from "../../../core/model/subject";
-import { getMeasureTitle, VIEW_LABELS } from "../../../core/measure/format";
+import { formatCount } from "../../../core/text/numbers";
 import {
   formatMeasurement,
   formatTaggedDate,
@@ -24,7 +26,6 @@ import { createTableBlocks } from "../domain/table-blocks";
 import { listHandoutBlocks } from "./handout-blocks";
 import { createFactsBlock, listMotionBlocks, listSummaryBlocks } from "./summary-blocks";
 import { buildViewDocuments, createFileTitle } from "./view-documents";
-import { formatCount } from "../../../core/text/numbers";
 
 /** Tabulates the changes that exceed measurement error, and counts the others. */
 async function listChangeBlocks({ services }: ExportContext, session: Session): Promise<Block[]> {
@@ -50,8 +51,8 @@ async function listChangeBlocks({ services }: ExportContext, session: Session): 
   const note = `Within measurement error: ${changes.length - rows.length} of ${formatCount(changes.length, "measure")}.`;
   return [
     createHeadingBlock("Since the last assessment"),
+    { ...createTextBlock(note), keepWithNext: rows.length > 0 },
     ...(rows.length > 0 ? createTableBlocks(columns, rows) : []),
-    createTextBlock(note, { spaceBefore: 4 }),
   ];
 }
 
@@ -80,7 +81,10 @@ function listConclusionBlocks(conclusion: string): Block[] {
   return [
     createHeadingBlock("Conclusion"),
     ...paragraphs.flatMap((text, index) =>
-      createParagraphBlocks(text, { spaceBefore: index === 0 ? 0 : 8 }),
+      createParagraphBlocks(text, {
+        align: isRightToLeft(text) ? "end" : "start",
+        spaceBefore: index === 0 ? 0 : 8,
+      }),
     ),
   ];
 }

@@ -12,11 +12,11 @@ import { listFootnoteBlocks, listMeasureBlocks, SCREEN_TO_PAPER_SCALE } from "./
 
 const COLUMN_WIDTH = 250;
 const SECOND_COLUMN_X = CONTENT_WIDTH - COLUMN_WIDTH;
-const MAX_MEASURE_GAP = 22;
+const MAX_MEASURE_GAP = 18;
 
 // The room that a view's heading and footnotes need on a whole page and on half a page.
 const PAGE_RESERVE = 80;
-const HALF_PAGE_RESERVE = 60;
+const HALF_PAGE_RESERVE = 36;
 
 /** Keeps a four-view report under 2 MB. */
 const MAX_PHOTO_SIDE_PX = 1500;
@@ -63,28 +63,48 @@ function arrangeInTwoColumns(blocks: readonly Block[]): Block[] {
   });
 }
 
-/** The masked, annotated photo beside as many of its measures as fit; the others follow below. */
+interface ViewLayout {
+  readonly photoHeight: number;
+  readonly besidePhoto: Block;
+  readonly belowPhoto: readonly Block[];
+}
+
+/** Gives `view` half a page where that holds all of it, and otherwise a whole page or more. */
+function layOutView(view: PhotographedView, contentHeight: number): ViewLayout {
+  const measureBlocks = listMeasureBlocks(view, COLUMN_WIDTH);
+  const halfPageHeight = contentHeight / 2 - HALF_PAGE_RESERVE;
+  const allBlocks = [...measureBlocks, ...listFootnoteBlocks(view, COLUMN_WIDTH)];
+  if (measureStack(allBlocks) <= halfPageHeight) {
+    const besidePhoto = spreadBlocks(allBlocks, halfPageHeight);
+    return { photoHeight: halfPageHeight, besidePhoto, belowPhoto: [] };
+  }
+
+  const maxHeight = contentHeight - PAGE_RESERVE;
+  const [besideBlocks = []] = paginateBlocks(measureBlocks, maxHeight);
+  const besidePhoto = spreadBlocks(besideBlocks, maxHeight);
+  const repeatedHeader = createHeadingBlock(`${view.slot.title}, continued`);
+  const belowPhoto = [
+    ...arrangeInTwoColumns(measureBlocks.slice(besideBlocks.length)),
+    ...listFootnoteBlocks(view, CONTENT_WIDTH),
+  ].map((block) => ({ ...block, repeatedHeader }));
+  return { photoHeight: Math.max(besidePhoto.height, halfPageHeight), besidePhoto, belowPhoto };
+}
+
+/** The masked, annotated photo of `view` with its measures and footnotes. */
 export async function listViewBlocks(
   context: ExportContext,
   sessionId: string,
   view: PhotographedView,
 ): Promise<Block[]> {
   const contentHeight = measureContentHeight(context.branding, PAGE_SIZES[context.units]);
-  const maxHeight = contentHeight - PAGE_RESERVE;
-  const measureBlocks = listMeasureBlocks(view, COLUMN_WIDTH);
-  const [besideBlocks = []] = paginateBlocks(measureBlocks, maxHeight);
-
-  // Two views share a page where their measures allow that.
-  const halfPageHeight = contentHeight / 2 - HALF_PAGE_RESERVE;
-  const fitsHalfPage = measureStack(besideBlocks) <= halfPageHeight;
-  const measureColumn = spreadBlocks(besideBlocks, fitsHalfPage ? halfPageHeight : maxHeight);
-  const height = Math.max(measureColumn.height, halfPageHeight);
-  const photo = await createPhotoBlock(context, sessionId, view, { width: COLUMN_WIDTH, height });
-
+  const { photoHeight, besidePhoto, belowPhoto } = layOutView(view, contentHeight);
+  const photo = await createPhotoBlock(context, sessionId, view, {
+    width: COLUMN_WIDTH,
+    height: photoHeight,
+  });
   return [
     createHeadingBlock(view.slot.title),
-    combineBlocks([{ block: photo }, { block: measureColumn, x: SECOND_COLUMN_X }]),
-    ...arrangeInTwoColumns(measureBlocks.slice(besideBlocks.length)),
-    ...listFootnoteBlocks(view),
+    combineBlocks([{ block: photo }, { block: besidePhoto, x: SECOND_COLUMN_X }]),
+    ...belowPhoto,
   ];
 }

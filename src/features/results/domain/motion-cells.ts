@@ -3,7 +3,7 @@ import type { Side } from "../../../core/model/primitives";
 import { createStatus, type ResultStatus } from "./report-measure";
 
 export const NEUTRAL_ZERO_EXPLANATION =
-  "Degrees from the neutral standing position, which is 0. A middle number other than 0 shows how far the joint stops short of neutral. A question mark was not measured.";
+  "Degrees from the neutral standing position, which is 0. A middle number other than 0 shows how far the joint stops short of neutral. A question mark stands for a direction that was not measured.";
 
 export interface MotionCell {
   readonly label: string;

@@ -1,27 +1,19 @@
 import type { Transform } from "../../../core/drawing/drawing";
 import { LABEL_GAP } from "../../../core/drawing/label-layout";
 import { MAX_LABEL_WIDTH } from "../../../core/drawing/label-shapes";
-import { clamp } from "../../../core/measure/geometry";
+import { clamp, getBounds } from "../../../core/measure/geometry";
 import { estimateHeadRect } from "../../../core/measure/masks";
 import type { Photo } from "../../../core/model/photo";
-import type { Point, Rect, Size } from "../../../core/model/primitives";
+import type { Point, Size } from "../../../core/model/primitives";
 
 /** The space above and below the outermost points, as a share of their span. */
 const MARGIN_SHARE = 0.09;
 
-/** Relative to the whole photo. */
-const MAX_ZOOM = 3;
+/** Relative to the scale at which the photo fills the frame. */
+const MAX_ZOOM = 1.8;
 
 /** The least width, as a share of the frame's, that is left to the points between the labels. */
 const MIN_CLEAR_WIDTH_SHARE = 0.45;
-
-function getBounds(points: readonly Point[]): Rect {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  const x = Math.min(...xs);
-  const y = Math.min(...ys);
-  return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y };
-}
 
 function listFramedPoints(photo: Photo): Point[] {
   const points = [...photo.landmarks, ...photo.rulers.flatMap(({ a, b }) => [a, b])];
@@ -48,8 +40,8 @@ export function framePhoto(photo: Photo, frame: Size): Transform {
     frame.width * MIN_CLEAR_WIDTH_SHARE,
   );
   const bodyScale = Math.min(clearWidth / w, frame.height / (h * (1 + 2 * MARGIN_SHARE)));
-  const wholeScale = Math.min(frame.width / photo.widthPx, frame.height / photo.heightPx);
-  const scale = clamp(bodyScale, wholeScale, wholeScale * MAX_ZOOM);
+  const axisScales = [frame.width / photo.widthPx, frame.height / photo.heightPx];
+  const scale = clamp(bodyScale, Math.min(...axisScales), Math.max(...axisScales) * MAX_ZOOM);
   return {
     scale,
     x: getOffset((x + w / 2) * scale, photo.widthPx * scale, frame.width),
