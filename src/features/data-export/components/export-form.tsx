@@ -6,8 +6,7 @@ import { Button } from "../../../components/button";
 import { ListCard } from "../../../components/card";
 import { ChipGroup } from "../../../components/chips";
 import { Row } from "../../../components/layout";
-import { ChoiceRow } from "../../../components/list-row";
-import { Notice } from "../../../components/notice";
+import { ChoiceRow, ListRow } from "../../../components/list-row";
 import { Screen } from "../../../components/screen";
 import { Section } from "../../../components/section";
 import { Text } from "../../../components/text";
@@ -40,17 +39,6 @@ export function ExportForm({ options, initialOption }: ExportFormProps) {
   const actionBar = (
     <>
       <ExportStatus exporter={exporter} />
-      {saveCodeKey && !exporter.isRunning && (
-        <Notice message="The key says what each code of this export stands for. Keep it to yourself.">
-          <Button
-            compact
-            variant="secondary"
-            icon={KeyRound}
-            label="Save the key"
-            onPress={saveCodeKey}
-          />
-        </Notice>
-      )}
       <Row gap="sm">
         <Button
           fill
@@ -113,6 +101,14 @@ export function ExportForm({ options, initialOption }: ExportFormProps) {
           checked={usesCodes}
           onPress={() => setUsesCodes(!usesCodes)}
         />
+        {saveCodeKey && !exporter.isRunning && (
+          <ListRow
+            icon={KeyRound}
+            title="Save the key"
+            subtitle="What each code of the last export stands for. Keep it to yourself."
+            onPress={saveCodeKey}
+          />
+        )}
       </ListCard>
     </Screen>
   );

@@ -4,22 +4,21 @@ import { Text } from "../../../components/text";
 import { useFileUri } from "../../../components/use-file-uri";
 import { createMeasureShapes } from "../../../core/drawing/measure-shapes";
 import type { Shape } from "../../../core/drawing/shapes";
-import { evaluateMeasure } from "../../../core/measure/engine";
 import { formatResultValue } from "../../../core/measure/format";
 import { decideMasks } from "../../../core/measure/masks";
-import { defineSurveyMeasure } from "../../../core/measure/measures/survey-angles";
 import type { Landmark, Photo } from "../../../core/model/photo";
 import type { SurveyAngle } from "../../../core/model/survey";
 import { SPACING } from "../../../theme/tokens";
 import { CanvasLabel } from "../../editor/components/canvas-label";
 import { LandmarkCanvas } from "../../editor/components/landmark-canvas";
 import { createOutlineShapes, createPlumbShapes } from "../../editor/domain/editor-shapes";
+import { evaluateAngle } from "../domain/angle-edits";
 import type { GoniometerControl } from "../hooks/use-goniometer";
 
 const INACTIVE_OPACITY = 0.45;
 
 function LiveValue({ angle, photo }: { readonly angle: SurveyAngle; readonly photo: Photo }) {
-  const result = evaluateMeasure(defineSurveyMeasure(angle), photo);
+  const result = evaluateAngle(angle, photo);
   if (!result) return null;
   return (
     <Column align="center" style={styles.liveValue}>
@@ -43,7 +42,7 @@ export function AngleCanvas({ photo, control }: AngleCanvasProps) {
   function createShapes(landmarks: Landmark[], unitPx: number): Shape[] {
     const livePhoto = { ...photo, landmarks };
     const angleShapes = angles.flatMap((angle) => {
-      const result = evaluateMeasure(defineSurveyMeasure(angle), livePhoto);
+      const result = evaluateAngle(angle, livePhoto);
       const shapes = result ? createMeasureShapes(result, livePhoto, unitPx) : [];
       if (angle === activeAngle) return shapes;
       return shapes.map((shape) => ({ ...shape, opacity: INACTIVE_OPACITY }));

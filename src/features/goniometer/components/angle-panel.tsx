@@ -6,15 +6,11 @@ import { ChipGroup } from "../../../components/chips";
 import { IconButton } from "../../../components/icon-button";
 import { Column, LAYOUT, Row } from "../../../components/layout";
 import { Text } from "../../../components/text";
-import { evaluateMeasure } from "../../../core/measure/engine";
 import { formatResultValue } from "../../../core/measure/format";
-import {
-  defineSurveyMeasure,
-  isReferenceKey,
-  REFERENCE_NAMES,
-} from "../../../core/measure/measures/survey-angles";
+import { isReferenceKey, REFERENCE_NAMES } from "../../../core/measure/measures/survey-angles";
 import type { Photo } from "../../../core/model/photo";
 import type { SurveyAngle } from "../../../core/model/survey";
+import { evaluateAngle } from "../domain/angle-edits";
 import type { GoniometerControl } from "../hooks/use-goniometer";
 import { RenameDialog } from "./rename-dialog";
 
@@ -31,13 +27,14 @@ function getInstruction({ activeAngle, unplacedRole, incompleteAngle }: Goniomet
     return "Tap the vertex, where the lines meet.";
   }
   if (unplacedRole) return "Tap the second end.";
+  if (incompleteAngle === activeAngle) return "Two points overlap. Drag them apart.";
   return incompleteAngle
     ? `Finish or delete ${incompleteAngle.label}.`
     : "Drag a point to adjust it.";
 }
 
 function describeAngle(angle: SurveyAngle, photo: Photo): string {
-  const result = evaluateMeasure(defineSurveyMeasure(angle), photo);
+  const result = evaluateAngle(angle, photo);
   return result ? `${angle.label} · ${formatResultValue(result)}` : angle.label;
 }
 

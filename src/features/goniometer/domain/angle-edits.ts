@@ -1,6 +1,7 @@
+import { evaluateMeasure } from "../../../core/measure/engine";
 import { findLandmark, getLandmarkName, toCustomKey } from "../../../core/measure/landmarks";
-import { isReferenceKey } from "../../../core/measure/measures/survey-angles";
-import type { Landmark } from "../../../core/model/photo";
+import { defineSurveyMeasure, isReferenceKey } from "../../../core/measure/measures/survey-angles";
+import type { Landmark, Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
 import type { SurveyAngle } from "../../../core/model/survey";
 import { listUsedKeys, POINT_ROLES, type PointRole } from "../../surveys/domain/survey-points";
@@ -24,6 +25,11 @@ export function createAngle(id: string, angles: readonly SurveyAngle[]): SurveyA
   const p2 = createPointKey([...takenKeys, p1, vertex]);
   const takenLabels = angles.map(({ label }) => label);
   return { id, label: createNumberedName("Angle", takenLabels), p1, vertex, p2 };
+}
+
+/** Returns undefined while a point is unplaced or lies on the vertex. */
+export function evaluateAngle(angle: SurveyAngle, photo: Photo) {
+  return evaluateMeasure(defineSurveyMeasure(angle), photo);
 }
 
 export function findUnplacedRole(

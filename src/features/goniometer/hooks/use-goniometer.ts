@@ -12,6 +12,7 @@ import { listUsedKeys } from "../../surveys/domain/survey-points";
 import {
   createAngle,
   createPointKey,
+  evaluateAngle,
   findUnplacedRole,
   listAngles,
   putAngle,
@@ -27,7 +28,7 @@ interface Selection {
 export function useGoniometer(session: Session, photo: Photo) {
   const { editPhoto, history, clearHistory } = usePhotoEdits(session.id, photo.id);
   const storedAngles = listAngles(session);
-  const incompleteAngle = storedAngles.find((angle) => findUnplacedRole(angle, photo.landmarks));
+  const incompleteAngle = storedAngles.find((angle) => !evaluateAngle(angle, photo));
   const [{ angleId, pointKey }, setSelection] = useState<Selection>(() => ({
     angleId: (incompleteAngle ?? storedAngles[0])?.id ?? createId(),
   }));

@@ -15,9 +15,9 @@ import { FieldError } from "../../../components/text-field";
 import { getStepTitle } from "../../../core/measure/tests/catalog";
 import type { Survey } from "../../../core/model/survey";
 import { SPACING } from "../../../theme/tokens";
-import { MotionPicker } from "../../sessions/components/motion-picker";
 import type { ProtocolContent } from "../domain/protocol-form";
 import { describeWorkload } from "../domain/workload";
+import { MotionField } from "./motion-field";
 import { StepPicker } from "./step-picker";
 
 export function StepList({ surveys }: { readonly surveys: readonly Survey[] }) {
@@ -57,12 +57,12 @@ export function StepList({ surveys }: { readonly surveys: readonly Survey[] }) {
               <IconButton icon={Trash} label={`Remove ${title}`} onPress={() => remove(index)} />
             </Row>
             {step.testType === "range_of_motion" && (
-              <MotionPicker
+              <MotionField
+                error={stepErrors?.[index]?.motionKeys?.message}
                 value={step}
                 onChange={(motions) => update(index, { ...step, ...motions })}
               />
             )}
-            <FieldError message={stepErrors?.[index]?.motionKeys?.message} />
           </Card>
         );
       })}

@@ -1,6 +1,7 @@
 import { hasSide } from "../../../core/measure/conclusion-rules";
 import { listSlots } from "../../../core/measure/slots";
 import { getStepTitle } from "../../../core/measure/tests/catalog";
+import type { Protocol } from "../../../core/model/protocol";
 import type { Step } from "../../../core/model/step";
 
 /** A measure to which a conclusion rule can refer. */
@@ -29,4 +30,10 @@ export function listRuleMeasures(steps: readonly Step[]): RuleMeasure[] {
   return measures.filter(
     (measure, index) => measures.findIndex(({ key }) => key === measure.key) === index,
   );
+}
+
+/** True when no step gives a rule's measure, as after an angle is removed from a survey. */
+export function hasOrphanedRule({ steps, conclusionRules }: Protocol): boolean {
+  const measureKeys = listRuleMeasures(steps).map(({ key }) => key);
+  return conclusionRules.some(({ metricKey }) => !measureKeys.includes(metricKey));
 }

@@ -47,11 +47,17 @@ export function PointPicker({ view, pointKeys, angle, role, onPick, onClose }: P
     onPick(key);
   }
 
+  const summary = (
+    <Text role="status" variant="label" centered>
+      {POINT_ROLES.map((pointRole) => getPointName(angle[pointRole]) || "…").join("  –  ")}
+    </Text>
+  );
   return (
-    <Dialog title={`Choose the ${POINT_ROLE_LABELS[role].toLowerCase()}`} onClose={onClose}>
-      <Text role="status" tone="muted">
-        {POINT_ROLES.map((pointRole) => getPointName(angle[pointRole]) || "?").join("  –  ")}
-      </Text>
+    <Dialog
+      title={`Choose the ${POINT_ROLE_LABELS[role].toLowerCase()}`}
+      actions={angle.p1 !== "" && summary}
+      onClose={onClose}
+    >
       <SearchField label="Search, or name your own point" value={query} onChangeText={setQuery} />
       {searchKey !== "" && <FieldError message={error?.issues[0]?.message} />}
       {typedKey !== undefined && !keys.includes(typedKey) && (

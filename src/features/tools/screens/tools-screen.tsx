@@ -9,6 +9,7 @@ import { getStepTitle, TESTS } from "../../../core/measure/tests/catalog";
 import type { Protocol } from "../../../core/model/protocol";
 import type { Survey } from "../../../core/model/survey";
 import { formatCount } from "../../../core/text/numbers";
+import { hasOrphanedRule } from "../../protocols/domain/rule-measures";
 import { TEST_ICONS } from "../../sessions/components/test-icons";
 import {
   BUILT_IN_OPTIONS,
@@ -27,7 +28,10 @@ const GONIOMETER_OPTION = BUILT_IN_OPTIONS.find(
   ({ selection }) => selection.testType === "goniometer",
 );
 
-const describeProtocol = ({ steps }: Protocol) => steps.map(getStepTitle).join(" · ");
+const describeProtocol = (protocol: Protocol) =>
+  hasOrphanedRule(protocol)
+    ? "A rule has lost its measure. Tap to fix it."
+    : protocol.steps.map(getStepTitle).join(" · ");
 
 const describeSurvey = ({ view, angles }: Survey) =>
   `${SURVEY_VIEW_LABELS[view]} · ${formatCount(angles.length, "angle")}`;
