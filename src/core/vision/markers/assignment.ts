@@ -12,6 +12,8 @@ export interface Target extends Point {
   readonly key: string;
   /** The cost of leaving this target without a marker. */
   readonly missCost: number;
+  /** Targets of one chain, such as the spine, keep their order along it. */
+  readonly chain?: string;
 }
 
 export interface Observation extends Point {
@@ -40,6 +42,19 @@ export function listAssignments(
   observations: readonly Observation[],
   sigmaPx: number,
 ): Assignment[] {
+  function canMatch(target: Target, index: number, indices: Assignment["indices"]): boolean {
+    const observation = observations[index] as Observation;
+    return indices.every((otherIndex, targetIndex) => {
+      if (otherIndex === undefined) return true;
+      const other = targets[targetIndex] as Target;
+      if (!target.chain || other.chain !== target.chain) return otherIndex !== index;
+      const { x, y } = observations[otherIndex] as Observation;
+      return (
+        (target.x - other.x) * (observation.x - x) + (target.y - other.y) * (observation.y - y) > 0
+      );
+    });
+  }
+
   let beam: Assignment[] = [{ cost: 0, indices: [] }];
   for (const target of targets) {
     const matches = observations
@@ -48,7 +63,7 @@ export function listAssignments(
     beam = beam
       .flatMap(({ cost, indices }) => [
         ...matches
-          .filter(({ index }) => !indices.includes(index))
+          .filter(({ index }) => canMatch(target, index, indices))
           .map((match) => ({ cost: cost + match.cost, indices: [...indices, match.index] })),
         { cost: cost + target.missCost, indices: [...indices, undefined] },
       ])

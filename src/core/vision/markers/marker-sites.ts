@@ -8,6 +8,8 @@ export interface MarkerSite extends Point {
   readonly key: string;
   /** The skin's outward unit normal as the camera sees it. Absent where skin faces the camera. */
   readonly normal?: Point;
+  /** Sites of one chain lie in the same order on everyone. */
+  readonly chain?: string;
 }
 
 /** `x` and `normal` are those of the subject's right side. */
@@ -22,12 +24,12 @@ const SHOULDER_NORMAL = { x: 0.7, y: 0.7 };
 
 const SIDE_SITES: readonly MarkerSite[] = [
   { key: "tragus", x: 10, y: 157 },
-  { key: "C7", x: 0, y: 146, normal: { x: -0.87, y: 0.5 } },
+  { key: "C7", x: 0, y: 146, normal: { x: -0.87, y: 0.5 }, chain: "spine" },
   { key: "acromion", x: 6, y: 140, normal: { x: 0.15, y: 0.8 } },
-  { key: "thoracic_apex", x: -7, y: 130, normal: { x: -1, y: 0 } },
-  { key: "T12", x: -5, y: 114, normal: { x: -0.98, y: -0.2 } },
-  { key: "lumbar_apex", x: -3, y: 106, normal: { x: -1, y: 0 } },
-  { key: "psis", x: -4, y: 99, normal: { x: -0.9, y: 0.44 } },
+  { key: "thoracic_apex", x: -7, y: 130, normal: { x: -1, y: 0 }, chain: "spine" },
+  { key: "T12", x: -5, y: 114, normal: { x: -0.98, y: -0.2 }, chain: "spine" },
+  { key: "lumbar_apex", x: -3, y: 106, normal: { x: -1, y: 0 }, chain: "spine" },
+  { key: "psis", x: -4, y: 99, normal: { x: -0.9, y: 0.44 }, chain: "spine" },
   { key: "asis", x: 15, y: 96, normal: { x: 0.9, y: 0 } },
   { key: "trochanter", x: 3, y: 87 },
   { key: "knee", x: 2, y: 46 },
@@ -51,8 +53,10 @@ export const MARKER_SITES: Readonly<Record<PhotoView, readonly MarkerSite[]>> = 
     ...definePair("scapula", 10, 126),
     ...definePair("psis", 5, 100),
     ...definePair("calf", 10, 27),
-    ...definePair("achilles", 10, 7),
-    ...definePair("heel", 10, 1),
+    ...[...definePair("achilles", 10, 7), ...definePair("heel", 10, 1)].map((site) => ({
+      ...site,
+      chain: site.x < 0 ? "left foot" : "right foot",
+    })),
   ],
   left: SIDE_SITES,
   right: SIDE_SITES,

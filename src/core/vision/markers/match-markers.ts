@@ -59,7 +59,13 @@ function toTargets(points: readonly KeyedPoint[], { view, expectedKeys }: MatchR
     return MOTION_STICKERS.includes(key) ? MISS_COSTS.otherMotion : 0;
   }
   return points
-    .map(({ key, x, y }) => ({ key, x, y, missCost: getMissCost(key) }))
+    .map(({ key, x, y }) => ({
+      key,
+      x,
+      y,
+      missCost: getMissCost(key),
+      chain: MARKER_SITES[view].find((site) => site.key === key)?.chain,
+    }))
     .filter(({ missCost }) => missCost > 0);
 }
 
@@ -102,5 +108,19 @@ function matchToLayout(request: MatchRequest): Map<string, number> {
 /** Maps landmark keys to indices of `markers`. A doubtful match is left out. */
 export function matchMarkers(request: MatchRequest): Map<string, number> {
   const pxPerCm = estimatePxPerCm(request);
-  return pxPerCm > 0 ? matchToEstimates(request, pxPerCm) : matchToLayout(request);
+  if (!(pxPerCm > 0)) return matchToLayout(request);
+
+  const matches = matchToEstimates(request, pxPerCm);
+  const isComplete =
+    matches.size === request.markers.length ||
+    request.expectedKeys.every((key) => matches.has(key));
+  if (isComplete) return matches;
+
+  // One poor estimate leaves its marker open. The layout settles that if it explains every marker.
+  const layoutMatches = matchToLayout(request);
+  const isLayoutConsistent =
+    layoutMatches.size === request.markers.length &&
+    matches.size >= layoutMatches.size / 2 &&
+    [...matches].every(([key, index]) => layoutMatches.get(key) === index);
+  return isLayoutConsistent ? layoutMatches : matches;
 }

@@ -13,6 +13,7 @@ import { findCorrectSlot } from "../domain/view-correction";
 import {
   cancelPlacement,
   dismissNotice,
+  getCurrentNotice,
   runPlacement,
   usePlacementState,
 } from "../store/placement-store";
@@ -46,13 +47,6 @@ export function usePlacement(session: Session, photo: Photo, slot: PhotoSlot): P
   }, [isPending, photo.uri, photo.slotId]);
   useFaceDetection(session.id, photo, !isPending);
 
-  // A notice covers part of the photo, so it gives way once the user places a point.
-  const handPlacedCount = photo.landmarks.filter(({ source }) => source === "manual").length;
-  const closeNotice = useEffectEvent(() => dismissNotice(photo));
-  useEffect(() => {
-    if (handPlacedCount > 0) closeNotice();
-  }, [handPlacedCount]);
-
   function listActions({ action, otherView }: PlacementNotice): NoticeAction[] {
     const retake = { label: "Retake photo", onPress: () => retakePhoto(session.id, slot.id) };
     if (action === "retake") return [retake];
@@ -78,7 +72,7 @@ export function usePlacement(session: Session, photo: Photo, slot: PhotoSlot): P
   const isAutomatic = chosenMode !== "manual" && canUseTool(chosenMode);
   // Notices are not stored, so after a restart or a crop an unmarked photo gets a general one.
   const canRetry = isAutomatic && photo.mode === "manual" && photo.landmarks.length === 0;
-  const notice = state || !canRetry ? state?.notice : MANUAL_NOTICE;
+  const notice = !state && canRetry ? MANUAL_NOTICE : getCurrentNotice(state, photo);
   return {
     isRunning: state?.controller !== undefined || (isPending && isAutomatic),
     notice,

@@ -4,6 +4,7 @@ import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
 import type { Services } from "../../../core/services";
+import { getSession } from "../../sessions/store/session-store";
 import { canUseTool } from "../../subscription/store/entitlement";
 import { type AutomaticMode, computePlacement } from "../domain/compute-placement";
 import { addPlacedPoints, getChosenMode, setPhotoMode } from "../domain/placement-edits";
@@ -31,6 +32,8 @@ interface PlacementState {
   /** Present while the placement runs. */
   readonly controller?: AbortController;
   readonly notice?: PlacementNotice;
+  /** The number of confirmed landmarks when `notice` was raised. */
+  readonly confirmedCount?: number;
 }
 
 /** A placement outlives the editor, so its result is stored even if the user has moved on. */
@@ -48,6 +51,19 @@ export function getPlacementState(photo: Photo): PlacementState | undefined {
 
 export function usePlacementState(photo: Photo): PlacementState | undefined {
   return usePlacementStore((states) => states[getStateKey(photo)]);
+}
+
+const countConfirmed = ({ landmarks }: Photo) =>
+  landmarks.filter(({ confirmed }) => confirmed).length;
+
+/** A notice covers part of the photo, so it gives way once the user places or checks a point. */
+export function getCurrentNotice(state: PlacementState | undefined, photo: Photo) {
+  return state?.confirmedCount === countConfirmed(photo) ? state.notice : undefined;
+}
+
+function finishPlacement({ session, photo }: PlacementJob, notice?: PlacementNotice): void {
+  const placedPhoto = getSession(session.id)?.photos.find(({ id }) => id === photo.id);
+  setPlacementState(photo, { notice, confirmedCount: placedPhoto && countConfirmed(placedPhoto) });
 }
 
 async function analyzePhoto(job: PlacementJob, mode: AutomaticMode, signal: AbortSignal) {
@@ -76,11 +92,11 @@ async function analyzePhoto(job: PlacementJob, mode: AutomaticMode, signal: Abor
 }
 
 /** Leaves `placementDone` false until `ensureFacesDetected` has found the faces. */
-function switchToManual({ session, photo }: PlacementJob, notice?: PlacementNotice): void {
-  updateSamePhoto(session.id, photo, (sessionDraft, draft) =>
+function switchToManual(job: PlacementJob, notice?: PlacementNotice): void {
+  updateSamePhoto(job.session.id, job.photo, (sessionDraft, draft) =>
     setPhotoMode(sessionDraft, draft, "manual"),
   );
-  setPlacementState(photo, { notice });
+  finishPlacement(job, notice);
 }
 
 /** Places the landmarks of a photo in its session's mode, or falls back to manual. Never rejects. */
@@ -102,7 +118,7 @@ export async function runPlacement(job: PlacementJob): Promise<void> {
     draft.faceRects = [...result.detection.faceRects];
     draft.placementDone = true;
   });
-  setPlacementState(photo, { notice: result.notice });
+  finishPlacement(job, result.notice);
 }
 
 export function cancelPlacement(job: PlacementJob): void {
@@ -113,5 +129,5 @@ export function cancelPlacement(job: PlacementJob): void {
 }
 
 export function dismissNotice(photo: Photo): void {
-  setPlacementState(photo, { ...getPlacementState(photo), notice: undefined });
+  setPlacementState(photo, {});
 }

@@ -87,6 +87,19 @@ test("leaves two markers that compete for one landmark unmatched", () => {
   expect(listLabels({ ...scene, markers })).toEqual([undefined, undefined]);
 });
 
+test("labels two spine markers 2 cm apart by their order", () => {
+  const scene = buildScene("left");
+  const psis = getMarker(scene, "psis");
+  Object.assign(getMarker(scene, "lumbar_apex"), { x: psis.x, y: psis.y - 19 });
+  expect(listLabels(scene)).toEqual(listTrueKeys(scene));
+});
+
+test("labels the last marker although its estimate is 12 cm off", () => {
+  const scene = buildScene("back");
+  findLandmark(scene.estimates, "calf_R").x += 123;
+  expect(listLabels(scene)).toEqual(listTrueKeys(scene));
+});
+
 test("leaves an extra marker unmatched", () => {
   const scene = buildScene("front");
   const knee = getMarker(scene, "knee_L");
