@@ -1,3 +1,4 @@
+import moment from "moment";
 import { Column, Row } from "../../../components/layout";
 import { MODE_LABELS } from "../../../core/measure/format";
 import type { SessionSummary } from "../../../core/storage/summaries";
@@ -14,7 +15,9 @@ import { SelectField } from "./select-field";
 function describeSummary(summary: SessionSummary) {
   return {
     title: formatTaggedDate(summary),
-    subtitle: `${summary.title} · ${MODE_LABELS[summary.mode]}`,
+    subtitle: [moment(summary.date).format("HH:mm"), summary.title, MODE_LABELS[summary.mode]].join(
+      " · ",
+    ),
   };
 }
 

@@ -50,7 +50,7 @@ export function SessionStepper(props: SessionStepperProps) {
           Open {date}
         </Text>
         <Text variant="caption" tone="muted" centered>
-          {values.join(" · ")}
+          {values.join("\n")}
         </Text>
       </Touchable>
       <IconButton

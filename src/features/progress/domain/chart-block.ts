@@ -1,3 +1,4 @@
+import { transformElements } from "../../../core/drawing/drawing";
 import type { Shape } from "../../../core/drawing/shapes";
 import type { Measure } from "../../../core/measure/types";
 import {
@@ -6,7 +7,6 @@ import {
   createTextBlock,
   stackBlocks,
 } from "../../reports/domain/blocks";
-import { transformElements } from "../../../core/drawing/drawing";
 import { PAPER_PALETTE, RULE_COLOR } from "../../reports/domain/paper";
 import { formatRoundValue } from "./change-text";
 import { type ChartScales, createChartScales, getChartPoint } from "./chart-scales";

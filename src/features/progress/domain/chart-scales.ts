@@ -1,3 +1,4 @@
+import { computeTickStep } from "../../../core/drawing/tick-step";
 import { roundTo } from "../../../core/measure/geometry";
 import type { Rect } from "../../../core/model/primitives";
 import { formatDate } from "../../../core/text/dates";
@@ -5,7 +6,6 @@ import type { Series } from "./history";
 import type { Measurement } from "./measurements";
 
 const TARGET_SECTION_COUNT = 5;
-const STEP_MULTIPLES = [1, 2, 5];
 
 /** The axis spans at least this many error thresholds, so that noise does not look like a trend. */
 const MIN_SPAN_IN_THRESHOLDS = 2;
@@ -44,10 +44,7 @@ export function createValueAxis(seriesList: readonly Series[]): ValueAxis {
   const span = Math.max(high - low, MIN_SPAN_IN_THRESHOLDS * threshold);
   const margin = (span - (high - low)) / 2 + span * VALUE_PADDING_SHARE;
 
-  const roughStep = span / TARGET_SECTION_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step =
-    magnitude * (STEP_MULTIPLES.find((multiple) => multiple * magnitude >= roughStep) ?? 10);
+  const step = computeTickStep(span / TARGET_SECTION_COUNT);
   const firstIndex = Math.floor((low - margin) / step);
   const lastIndex = Math.ceil((high + margin) / step);
   const getTick = (index: number) => roundTo(index * step, 6);

@@ -1,12 +1,12 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import Columns2 from "lucide-react-native/icons/columns-2";
 import { useState } from "react";
-import { ChipGroup } from "../../../components/chips";
 import { EmptyState } from "../../../components/empty-state";
 import { RecordFallback } from "../../../components/fallback-screens";
 import { Column, Row } from "../../../components/layout";
 import { Screen } from "../../../components/screen";
 import { useIsWide } from "../../../theme/use-is-wide";
+import { SlotPicker } from "../../sessions/components/slot-picker";
 import { ChangeTable } from "../components/change-table";
 import { ComparisonExports } from "../components/comparison-exports";
 import { PhotoComparison } from "../components/photo-comparison";
@@ -60,12 +60,10 @@ export function ComparisonScreen({
       <Stack gap="xl" align="stretch">
         <Column gap="md" fill={isWide}>
           <SessionPairPicker timeline={timeline} value={selection} onChange={selectSessions} />
-          {views.length > 1 && (
-            <ChipGroup
-              label="View"
-              layout="scroll"
-              options={views.map(({ slot }) => ({ value: slot.id, label: slot.title }))}
-              value={view?.slot.id}
+          {view && (
+            <SlotPicker
+              slots={views.map(({ slot }) => slot)}
+              slotId={view.slot.id}
               onChange={setSlotId}
             />
           )}
