@@ -1,4 +1,4 @@
-import { clamp, getDistance } from "../../src/core/measure/geometry";
+import { clamp, containsPoint, getDistance } from "../../src/core/measure/geometry";
 import type { Point, Rect } from "../../src/core/model/primitives";
 import type { PixelBuffer } from "../../src/core/vision/pixels";
 import type { Crop } from "../../src/core/vision/pose-detector";
@@ -123,8 +123,9 @@ export async function findCandidates(
 ): Promise<Candidate[]> {
   const pixels = readCrop(source, region, DETECTOR_RESOLUTION);
   for (const rect of erasedRects) eraseRect(pixels, region, rect);
-  return decodeCandidates(
-    await runModel("detector", createTensor(pixels, MIN_INPUT_VALUE)),
-    region,
+  const outputs = await runModel("detector", createTensor(pixels, MIN_INPUT_VALUE));
+  // The detector can take a black rectangle with a limb beside it for a person.
+  return decodeCandidates(outputs, region).filter(
+    ({ chin }) => !erasedRects.some((rect) => containsPoint(rect, chin)),
   );
 }

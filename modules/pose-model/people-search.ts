@@ -3,7 +3,7 @@ import type { Rect, Size } from "../../src/core/model/primitives";
 import type { Crop } from "../../src/core/vision/pose-detector";
 import { createPictureCrop, listTileCrops } from "./crop";
 import { type Candidate, findCandidates } from "./detector-pass";
-import { getBoundingRect, getCandidateHeadRect, getHeadRect } from "./head-rects";
+import { getBodyRect, getCandidateHeadRect, getHeadRect } from "./person-rects";
 import { type Pose, readPose } from "./landmark-pass";
 import type { ModelContext } from "./model-runner";
 import { isConfident, readVerifiedPose } from "./verify-pose";
@@ -14,16 +14,17 @@ export interface People {
   readonly faceRects: readonly Rect[];
 }
 
-/** `fast` reads a trusted candidate in one landmark pass instead of two. */
-export type Precision = "precise" | "fast";
+export interface SearchOptions {
+  /** Reads a trusted candidate in one landmark pass, which is enough for a mask. */
+  readonly usesSinglePass?: boolean;
+  /** People who were followed from the previous video frame, the main person first. */
+  readonly trackedPoses?: readonly Pose[];
+}
 
 /** The detector scores furniture and foliage at up to about 0.65. */
 const MIN_TRUSTED_SCORE = 0.75;
 
 const MAX_SEARCH_ROUNDS = 4;
-
-/** Of a body's crop, about 7 cm: from the joints to the skin. */
-const BODY_MARGIN_SHARE = 0.03;
 
 /** About 10 cm. Two poses whose noses are closer are one person. */
 const SAME_NOSE_SHARE = 0.045;
@@ -34,9 +35,9 @@ const TRACKED_PROMINENCE_FACTOR = 1.5;
 async function readCandidate(
   context: ModelContext,
   { crop, score }: Candidate,
-  precision: Precision,
+  { usesSinglePass }: SearchOptions,
 ): Promise<Pose | undefined> {
-  if (precision === "precise" || score < MIN_TRUSTED_SCORE) return readVerifiedPose(context, crop);
+  if (!usesSinglePass || score < MIN_TRUSTED_SCORE) return readVerifiedPose(context, crop);
   const pose = await readPose(context, crop);
   return isConfident(pose) ? pose : undefined;
 }
@@ -58,25 +59,19 @@ function getProminence({ nextCrop }: Pose, { width }: Size): number {
  */
 export async function searchPeople(
   context: ModelContext,
-  precision: Precision,
-  trackedPoses: readonly Pose[] = [],
+  options: SearchOptions = {},
 ): Promise<People> {
   const { source } = context;
+  const { trackedPoses = [] } = options;
   const poses = [...trackedPoses];
   const unverified: Candidate[] = [];
-  const listHeadRects = () => poses.map((pose) => getHeadRect(pose, source));
-  const listErasedRects = () => [
-    ...listHeadRects(),
-    ...poses.map((pose) =>
-      getBoundingRect(pose.landmarks, BODY_MARGIN_SHARE * pose.nextCrop.sidePx),
-    ),
-  ];
 
   /** Returns whether it found anyone new. */
   async function searchRegion(region: Crop): Promise<boolean> {
     const previousCount = poses.length;
-    for (const candidate of await findCandidates(context, region, listErasedRects())) {
-      const pose = await readCandidate(context, candidate, precision);
+    const erasedRects = poses.flatMap((pose) => [getHeadRect(pose, source), getBodyRect(pose)]);
+    for (const candidate of await findCandidates(context, region, erasedRects)) {
+      const pose = await readCandidate(context, candidate, options);
       if (pose && !isDuplicate(pose, poses)) poses.push(pose);
       else if (candidate.score >= MIN_TRUSTED_SCORE) unverified.push(candidate);
     }
@@ -86,11 +81,12 @@ export async function searchPeople(
   for (let round = 0; round < MAX_SEARCH_ROUNDS; round++) {
     if (!(await searchRegion(createPictureCrop(source)))) break;
   }
-  if (poses.length === 0) {
-    for (const tile of listTileCrops(source)) await searchRegion(tile);
+  // Tiles show distant people at a larger size. Their heads are at or above the camera's horizon.
+  for (const tile of trackedPoses.length === 0 ? listTileCrops(source) : []) {
+    if (poses.length === 0 || tile.center.y <= source.height / 2) await searchRegion(tile);
   }
 
-  const faceRects = listHeadRects();
+  const faceRects = poses.map((pose) => getHeadRect(pose, source));
   for (const candidate of unverified) {
     if (!faceRects.some((rect) => containsPoint(rect, candidate.chin)))
       faceRects.push(getCandidateHeadRect(candidate));
@@ -107,5 +103,5 @@ export async function trackPeople(context: ModelContext, crops: readonly Crop[])
     const pose = await readPose(context, crop);
     if (isConfident(pose) && !isDuplicate(pose, poses)) poses.push(pose);
   }
-  return searchPeople(context, "precise", poses);
+  return searchPeople(context, { trackedPoses: poses });
 }

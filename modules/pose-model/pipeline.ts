@@ -1,3 +1,4 @@
+import { throwIfAborted } from "../../src/core/cancellation";
 import type { Size } from "../../src/core/model/primitives";
 import { createSkeleton, SIDES } from "../../src/core/vision/estimation/skeleton";
 import type { PixelSource } from "../../src/core/vision/pixels";
@@ -30,10 +31,6 @@ function createDetection({ poses, faceRects }: People, { width, height }: Size):
   const { getJoint, isInPicture } = createSkeleton({ landmarks, imageSize });
   const hasBody = SIDES.some((side) => isInPicture(getJoint("shoulder", side)));
   return hasBody ? { ...detection, landmarks, confidence, bodyMask } : detection;
-}
-
-function throwIfAborted(signal?: AbortSignal): void {
-  if (signal?.aborted) throw new Error("Pose detection was aborted by its signal.");
 }
 
 export function createPipeline({ loadRunner, openPixels }: PipelinePlatform): PoseDetector {
@@ -69,10 +66,10 @@ export function createPipeline({ loadRunner, openPixels }: PipelinePlatform): Po
 
   return {
     prepare: async () => void (await getRunner()),
-    detect: (image, signal) =>
-      runSearch(image, signal, (context) => searchPeople(context, "precise")),
+    detect: (image, signal) => runSearch(image, signal, searchPeople),
     detectFaces: async (image, signal) =>
-      (await runSearch(image, signal, (context) => searchPeople(context, "fast"))).faceRects,
+      (await runSearch(image, signal, (context) => searchPeople(context, { usesSinglePass: true })))
+        .faceRects,
     detectFrame: (frame, previous, signal) =>
       runSearch(frame, signal, (context) => trackPeople(context, previous?.nextCrops ?? [])),
   };

@@ -1,40 +1,67 @@
 import { getDistance, getMidpoint } from "../../src/core/measure/geometry";
 import { parseLandmarkKey } from "../../src/core/measure/landmarks";
+import { getMedian } from "../../src/core/vision/median";
 import { type Crop, type Joint, MIN_POSE_CONFIDENCE } from "../../src/core/vision/pose-detector";
 import { type Pose, readPose } from "./landmark-pass";
 import type { ModelContext } from "./model-runner";
 
 /**
- * The median distance between two passes' joints that each attempt accepts, as a share of the
- * crop. A poor first crop fails the first limit; furniture and plants fail both.
+ * `maxDisagreement` is the median distance between two passes' joints, as a share of the crop. A
+ * poor first crop fails the first attempt; furniture and plants fail both. The wider crop helps a
+ * model that is torn between a front and a back view.
  */
-const MAX_DISAGREEMENT_SHARES = [0.012, 0.03];
+const ATTEMPTS = [
+  { cropScale: 1, maxDisagreement: 0.012 },
+  { cropScale: 1.2, maxDisagreement: 0.025 },
+];
 
 /** Two readings of a joint further apart than this share of the crop are not averaged. */
-const MAX_AVERAGED_SHARE = 0.04;
+const MAX_AVERAGED_SHARE = 0.02;
 
 /** A pass has swapped left and right when the opposite joint is this many times closer. */
 const SWAP_DISTANCE_RATIO = 4;
+const CLEARER_SPREAD_RATIO = 1.15;
 
 export const isConfident = (pose: Pose) => pose.confidence >= MIN_POSE_CONFIDENCE;
 
-function findCounterpart(joint: Joint, { landmarks }: Pose): Joint {
+const scaleCrop = (crop: Crop, scale: number): Crop => ({ ...crop, sidePx: crop.sidePx * scale });
+
+/** Lists the joints with the name of `joint`, on either side. */
+function listPair(joint: Joint, landmarks: readonly Joint[]): Joint[] {
   const { baseKey } = parseLandmarkKey(joint.key);
+  return landmarks.filter((other) => parseLandmarkKey(other.key).baseKey === baseKey);
+}
+
+function findCounterpart(joint: Joint, { landmarks }: Pose): Joint {
   const getCost = (other: Joint) =>
     getDistance(joint, other) * (other.key === joint.key ? 1 : SWAP_DISTANCE_RATIO);
-  return landmarks
-    .filter((other) => parseLandmarkKey(other.key).baseKey === baseKey)
-    .reduce((best, other) => (getCost(other) < getCost(best) ? other : best));
+  return listPair(joint, landmarks).reduce((best, other) =>
+    getCost(other) < getCost(best) ? other : best,
+  );
 }
 
 function getDisagreementShare(pose: Pose, other: Pose): number {
-  const distances = pose.landmarks
-    .map((joint) => getDistance(joint, findCounterpart(joint, other)))
-    .sort((a, b) => a - b);
-  return (distances[distances.length >> 1] as number) / pose.bodyMask.crop.sidePx;
+  const distances = pose.landmarks.map((joint) =>
+    getDistance(joint, findCounterpart(joint, other)),
+  );
+  return getMedian(distances) / pose.bodyMask.crop.sidePx;
 }
 
-export function averagePoses(pose: Pose, other: Pose): Pose {
+/** A pass that cannot tell left from right puts both joints of a pair near the midline. */
+function getPairSpread({ landmarks }: Pose): number {
+  return landmarks.reduce(
+    (sum, joint) =>
+      sum + Math.max(...listPair(joint, landmarks).map((other) => getDistance(joint, other))),
+    0,
+  );
+}
+
+/** Where the two disagree `second` decides, unless `first` separates left and right more clearly. */
+export function averagePoses(first: Pose, second: Pose): Pose {
+  const [pose, other] =
+    getPairSpread(first) > CLEARER_SPREAD_RATIO * getPairSpread(second)
+      ? [first, second]
+      : [second, first];
   const maxDistance = MAX_AVERAGED_SHARE * pose.bodyMask.crop.sidePx;
   return {
     ...pose,
@@ -57,12 +84,13 @@ export async function readVerifiedPose(
   firstCrop: Crop,
 ): Promise<Pose | undefined> {
   let crop = firstCrop;
-  for (const maxShare of MAX_DISAGREEMENT_SHARES) {
-    const mirrored = await readPose(context, crop, true);
-    const direct = await readPose(context, mirrored.nextCrop);
+  for (const { cropScale, maxDisagreement } of ATTEMPTS) {
+    const mirrored = await readPose(context, scaleCrop(crop, cropScale), true);
+    const direct = await readPose(context, scaleCrop(mirrored.nextCrop, cropScale));
     if (!isConfident(direct)) return undefined;
-    if (isConfident(mirrored) && getDisagreementShare(direct, mirrored) <= maxShare)
-      return averagePoses(direct, mirrored);
+    if (isConfident(mirrored) && getDisagreementShare(direct, mirrored) <= maxDisagreement) {
+      return averagePoses(mirrored, direct);
+    }
     crop = direct.nextCrop;
   }
   return undefined;

@@ -2,7 +2,7 @@ import { getDistance, getMidpoint, toRadians } from "../../measure/geometry";
 import type { Photo } from "../../model/photo";
 import type { Point } from "../../model/primitives";
 import type { Estimates } from "./body";
-import { createPair, estimateBothSides } from "./frontal-body";
+import { createPair, estimateBothSides } from "./pairs";
 import { createEdgeFinder, findApex, type OutlineSource } from "./outline";
 import { createSegmentFrame, moveAlong, projectOnto } from "./segment-frame";
 import type { Skeleton } from "./skeleton";
@@ -14,10 +14,10 @@ const OUTLINE_RADIUS_CM = 20;
 const OUTLINE_TOLERANCE_CM = 14;
 
 /** Directions from the shoulders' centre in which the outline is read, above the horizontal. */
-const RAY_ELEVATIONS_DEG = [-10, -5, 0, 5, 10, 15, 20, 25, 30, 35, 40, 45];
+const RAY_ELEVATIONS_DEG = [-15, -10, -5, 0, 5, 10, 15, 20, 25, 30, 35, 40, 45];
 
 /** The acromion is the corner of the outline that reaches furthest in this direction. */
-const ACROMION_NORMAL_DEG = 25;
+const ACROMION_NORMAL_DEG = 30;
 const CORNER_SOFTNESS_CM = 0.3;
 
 const HUMP_FROM_SPINE_CM = 7;
@@ -45,7 +45,7 @@ export function estimateBendView(
   const center = getCenter("shoulder");
   const acromia = createPair((side) => {
     const getDirection = (degrees: number) =>
-      frames[side].getDirection(Math.cos(toRadians(degrees)), Math.sin(toRadians(degrees)));
+      frames[side].getDirection([Math.cos(toRadians(degrees)), Math.sin(toRadians(degrees))]);
     const edges = RAY_ELEVATIONS_DEG.map((degrees) => castRay(center, getDirection(degrees)));
     const normal = getDirection(ACROMION_NORMAL_DEG);
     return findApex(
@@ -57,6 +57,6 @@ export function estimateBendView(
   const spine = getMidpoint(acromia.left, acromia.right);
   return estimateBothSides((side) => ({
     acromion: acromia[side],
-    hump: castRay(frames[side].movePoint(spine, HUMP_FROM_SPINE_CM, 0), IMAGE_UP),
+    hump: castRay(frames[side].movePoint(spine, [HUMP_FROM_SPINE_CM, 0]), IMAGE_UP),
   }));
 }

@@ -44,8 +44,8 @@ export function findLimbCenter(
 ): Point {
   const [first, second] = [1, -1].map((sign) =>
     body.findEdge(
-      frame.movePoint(point, sign * halfWidthCm, 0),
-      frame.getDirection(sign, 0),
+      frame.movePoint(point, [sign * halfWidthCm, 0]),
+      frame.getDirection([sign, 0]),
       halfWidthCm * LIMB_TOLERANCE_SHARE,
     ),
   );

@@ -13,7 +13,10 @@ import { estimateFrontalLimbs } from "./frontal-limbs";
 import { estimatePelvis } from "./frontal-pelvis";
 import { estimateShoulderGirdle } from "./frontal-shoulders";
 import { createEdgeFinder, type OutlineSource } from "./outline";
-import { estimateSideView } from "./side-view";
+import { createSideBody, type SideBody } from "./side-body";
+import { estimateSideOfHead } from "./side-head";
+import { estimateSideLimbs } from "./side-limbs";
+import { estimateSideOfTrunk } from "./side-trunk";
 import { createSkeleton, type Skeleton } from "./skeleton";
 import { estimateFloor } from "./stature";
 
@@ -26,6 +29,10 @@ function estimateFrontalView(body: FrontalBody): Estimates {
     ...estimatePelvis(body),
     ...estimateFrontalLimbs(body),
   };
+}
+
+function estimateSideView(body: SideBody): Estimates {
+  return { ...estimateSideOfHead(body), ...estimateSideOfTrunk(body), ...estimateSideLimbs(body) };
 }
 
 function estimateView(
@@ -42,7 +49,7 @@ function estimateView(
   };
   return {
     ...(isSideView(view)
-      ? estimateSideView(body)
+      ? estimateSideView(createSideBody(body))
       : estimateFrontalView(createFrontalBody(body, view))),
     floor: estimateFloor(body),
   };

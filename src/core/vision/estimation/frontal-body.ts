@@ -1,11 +1,9 @@
-import { getOppositeSide, toSideKey } from "../../measure/landmarks";
+import { getOppositeSide } from "../../measure/landmarks";
 import type { Point, Side } from "../../model/primitives";
 import type { PairedJoint } from "../pose-detector";
-import type { Body, Estimates } from "./body";
+import type { Body } from "./body";
+import type { Pair } from "./pairs";
 import { createSegmentFrame, getUnitVector, type SegmentFrame } from "./segment-frame";
-import { SIDES } from "./skeleton";
-
-export type Pair<T = Point> = Readonly<Record<Side, T>>;
 
 /** A body seen from the front or the back. In its frames, x points outward on `side`. */
 export interface FrontalBody extends Body {
@@ -14,22 +12,6 @@ export interface FrontalBody extends Body {
   createAxialFrame(lower: Point, upper: Point, side?: Side): SegmentFrame;
   /** A frame whose x axis runs through both points of `pair`. */
   createTransverseFrame(pair: Pair, side?: Side): SegmentFrame;
-}
-
-export function createPair<T>(getValue: (side: Side) => T): Pair<T> {
-  return { left: getValue("left"), right: getValue("right") };
-}
-
-/** Runs `estimateSide` for both sides and adds `_L` or `_R` to its keys. */
-export function estimateBothSides(estimateSide: (side: Side) => Estimates): Estimates {
-  return Object.fromEntries(
-    SIDES.flatMap((side) =>
-      Object.entries(estimateSide(side)).map(([name, estimate]) => [
-        toSideKey(name, side),
-        estimate,
-      ]),
-    ),
-  );
 }
 
 export function createFrontalBody(body: Body, view: FrontalBody["view"]): FrontalBody {

@@ -1,16 +1,18 @@
-import { getMidpoint } from "../../measure/geometry";
 import { type Estimates, markObserved } from "./body";
-import { createPair, estimateBothSides, type FrontalBody, type Pair } from "./frontal-body";
+import type { FrontalBody } from "./frontal-body";
 import { alignMirroredPair } from "./mirror-match";
+import { createPair, estimateBothSides, type Pair } from "./pairs";
+import type { Offset } from "./segment-frame";
 import { estimateVertex } from "./stature";
 
-/** The model's ear lies on the cheek, inside and above the tragus. */
-const TRAGUS_FROM_EAR_CM = { outward: 1.5, up: -2.5 };
-const EARLOBE_FROM_HEAD_CENTER_CM = { outward: 7.7, up: -1.2 };
+/** From the front, the model's ear lies on the cheekbone. */
+const TRAGUS_FROM_EAR: Offset = [1.5, -2.5];
 
-function alignPair({ pixels, pxPerCm }: FrontalBody, pair: Pair): Pair | undefined {
-  const aligned = pixels && alignMirroredPair(pixels, pair.left, pair.right, pxPerCm);
-  return aligned && { left: aligned[0], right: aligned[1] };
+/** From behind, the model only guesses the ears; their midpoint is steadier than either. */
+const EARLOBE_FROM_HEAD_CENTER: Offset = [7.7, -1.4];
+
+function alignPair({ pixels, headPxPerCm }: FrontalBody, pair: Pair): Pair | undefined {
+  return pixels && alignMirroredPair(pixels, pair, headPxPerCm);
 }
 
 export function estimateFace(body: FrontalBody): Estimates {
@@ -21,11 +23,12 @@ export function estimateFace(body: FrontalBody): Estimates {
   return {
     vertex: estimateVertex(body, body.createTransverseFrame(eyes), center),
     ...estimateBothSides((side) => {
-      const frame = body.createTransverseFrame(eyes, side);
-      const earCm = frame.getOffset(center, body.getJoint("ear", side)).x;
+      const head = body.createTransverseFrame(eyes, side);
+      // The eyes give the head's tilt better than the ears do.
+      const ear = head.movePoint(center, [head.getOffset(center, body.getJoint("ear", side)).x, 0]);
       return {
         eye: alignedEyes ? markObserved(eyes[side], modelEyes[side]) : eyes[side],
-        tragus: frame.movePoint(center, earCm + TRAGUS_FROM_EAR_CM.outward, TRAGUS_FROM_EAR_CM.up),
+        tragus: head.movePoint(ear, TRAGUS_FROM_EAR),
       };
     }),
   };
@@ -33,10 +36,9 @@ export function estimateFace(body: FrontalBody): Estimates {
 
 export function estimateBackOfHead(body: FrontalBody): Estimates {
   const modelEars = createPair((side) => body.getJoint("ear", side));
-  const center = getMidpoint(modelEars.left, modelEars.right);
-  const { outward, up } = EARLOBE_FROM_HEAD_CENTER_CM;
+  const center = body.getCenter("ear");
   const expected = createPair((side) =>
-    body.createTransverseFrame(modelEars, side).movePoint(center, outward, up),
+    body.createTransverseFrame(modelEars, side).movePoint(center, EARLOBE_FROM_HEAD_CENTER),
   );
   const earlobes = alignPair(body, expected) ?? expected;
   return {

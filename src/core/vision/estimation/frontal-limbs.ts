@@ -1,33 +1,54 @@
-import type { Side } from "../../model/primitives";
+import type { Point, Side } from "../../model/primitives";
 import { estimateAtJoint, type Estimates, findLimbCenter, markObserved } from "./body";
-import { estimateBothSides, type FrontalBody } from "./frontal-body";
-import { interpolatePoints } from "./segment-frame";
+import type { FrontalBody } from "./frontal-body";
+
+import { estimateBothSides } from "./pairs";
+import { interpolatePoints, type Offset, type SegmentFrame } from "./segment-frame";
+
+const HALF_WIDTHS_CM = { knee: 5.5, calf: 5, ankle: 3.3 };
+
+/** The leg's centre is read above the model's ankle, where the foot is clear of its edges. */
+const LOWER_SHANK_FROM_ANKLE: Offset = [0, 1.5];
+
+/** The joint is under the tibia, which lies inward of the leg's centre, beside the fibula. */
+const ANKLE_FROM_LOWER_SHANK: Offset = [-0.8, -4.2];
+
+const CALF_SHANK_SHARE = 0.5;
+
+/** The model's toe is the big one. */
+const SECOND_TOE_FROM_TOE: Offset = [2, -1.8];
+
+const HEEL_EDGE_FROM_ANKLE: Offset = [0, -7];
+const HEEL_TOLERANCE_CM = 4;
+const HEEL_FROM_EDGE: Offset = [0, 2];
+
+/** From behind and above, the heel is the lowest part of the foot's outline. */
+function estimateHeel(body: FrontalBody, leg: SegmentFrame, ankle: Point): Point {
+  const expected = leg.movePoint(ankle, HEEL_EDGE_FROM_ANKLE);
+  const edge = body.findEdge(expected, leg.getDirection([0, -1]), HEEL_TOLERANCE_CM) ?? expected;
+  return leg.movePoint(edge, HEEL_FROM_EDGE);
+}
 
 function estimateLeg(body: FrontalBody, side: Side): Estimates {
-  const [hip, kneeJoint, ankleJoint] = [
-    body.getJoint("hip", side),
-    body.getJoint("knee", side),
-    body.getJoint("ankle", side),
-  ];
+  const [kneeJoint, ankleJoint] = [body.getJoint("knee", side), body.getJoint("ankle", side)];
   if (!body.isInPicture(kneeJoint)) return {};
-  const leg = body.createAxialFrame(ankleJoint, hip, side);
-  const knee = findLimbCenter(body, leg, kneeJoint, 5.5);
+  const leg = body.createAxialFrame(ankleJoint, body.getJoint("hip", side), side);
+  const knee = findLimbCenter(body, leg, kneeJoint, HALF_WIDTHS_CM.knee);
   if (!body.isInPicture(ankleJoint)) return { knee };
 
   const shank = body.createAxialFrame(ankleJoint, knee, side);
+  const lowerShank = shank.movePoint(ankleJoint, LOWER_SHANK_FROM_ANKLE);
   const ankle = shank.movePoint(
-    findLimbCenter(body, shank, shank.movePoint(ankleJoint, 0, 1.5), 3.3),
-    0,
-    -4,
+    findLimbCenter(body, shank, lowerShank, HALF_WIDTHS_CM.ankle),
+    ANKLE_FROM_LOWER_SHANK,
   );
-  return {
-    knee,
-    calf: findLimbCenter(body, shank, interpolatePoints(ankle, knee, 0.51), 5),
-    ankle: markObserved(ankle, ankleJoint),
-    achilles: ankle,
-    heel: leg.movePoint(ankle, 0, -5),
-    toe: leg.movePoint(body.getJoint("toe", side), 2.3, -1.8),
-  };
+  if (body.view === "front") {
+    const toe = leg.movePoint(body.getJoint("toe", side), SECOND_TOE_FROM_TOE);
+    return { knee, ankle: markObserved(ankle, ankleJoint), toe };
+  }
+  const midShank = interpolatePoints(ankle, knee, CALF_SHANK_SHARE);
+  const calf = findLimbCenter(body, shank, midShank, HALF_WIDTHS_CM.calf);
+  return { knee, calf, achilles: ankle, heel: estimateHeel(body, leg, ankle) };
 }
 
 export function estimateFrontalLimbs(body: FrontalBody): Estimates {

@@ -1,34 +1,46 @@
+import type { Point, Side } from "../../model/primitives";
 import type { Estimates } from "./body";
-import { createPair, estimateBothSides, type FrontalBody } from "./frontal-body";
-import { interpolatePoints } from "./segment-frame";
-import { findCurveApex } from "./trunk-outline";
+import type { FrontalBody } from "./frontal-body";
+import { createPair, estimateBothSides } from "./pairs";
+import type { Offset } from "./segment-frame";
+import { findCurveApex, getTrunkPoint } from "./trunk-outline";
+
+const NAVEL_TRUNK_SHARE = 0.32;
+const WAIST_TRUNK_SHARE = 0.42;
+const WAIST_HALF_WIDTH_CM = 13;
+
+// No photo shows the bones of the pelvis, so these are an average pelvis around the model's hips.
+const ASIS_FROM_HIP_CENTER: Offset = [11.5, 7];
+const PSIS_FROM_HIP_CENTER: Offset = [5, 10.5];
+const HIP_JOINT_FROM_HIP_CENTER: Offset = [8.2, -0.5];
+const GLUTEAL_CLEFT_FROM_HIP_CENTER: Offset = [0, 4];
+
+function estimateWaist(body: FrontalBody, side: Side): Point {
+  const frame = body.createAxialFrame(body.hipCenter, body.getCenter("shoulder"), side);
+  const expected = frame.movePoint(getTrunkPoint(body, WAIST_TRUNK_SHARE), [
+    WAIST_HALF_WIDTH_CM,
+    0,
+  ]);
+  return findCurveApex(body, {
+    frame,
+    expected,
+    outward: frame.getDirection([1, 0]),
+    shape: "concave",
+  });
+}
 
 export function estimatePelvis(body: FrontalBody): Estimates {
   const hips = createPair((side) => body.getJoint("hip", side));
-  const pelvis = body.createTransverseFrame(hips);
-  const center = body.getCenter("hip");
-  const shoulderCenter = body.getCenter("shoulder");
-  const waist = createPair((side) => {
-    const frame = body.createAxialFrame(center, shoulderCenter, side);
-    const expected = frame.movePoint(interpolatePoints(center, shoulderCenter, 0.445), 13.1, 0);
-    return findCurveApex(body, {
-      frame,
-      expected,
-      outward: frame.getDirection(1, 0),
-      shape: "concave",
-    });
-  });
+  const getPelvisPoint = (offset: Offset, side?: Side) =>
+    body.createTransverseFrame(hips, side).movePoint(body.hipCenter, offset);
   return {
-    navel: interpolatePoints(center, shoulderCenter, 0.325),
-    gluteal_cleft: pelvis.movePoint(center, 0, 3.9),
-    ...estimateBothSides((side) => {
-      const frame = body.createTransverseFrame(hips, side);
-      return {
-        waist: waist[side],
-        asis: frame.movePoint(center, 11.7, 7.1),
-        psis: frame.movePoint(center, 5, 10.6),
-        hip: frame.movePoint(center, 8.5, -0.5),
-      };
-    }),
+    navel: getTrunkPoint(body, NAVEL_TRUNK_SHARE),
+    gluteal_cleft: getPelvisPoint(GLUTEAL_CLEFT_FROM_HIP_CENTER),
+    ...estimateBothSides((side) => ({
+      waist: estimateWaist(body, side),
+      asis: getPelvisPoint(ASIS_FROM_HIP_CENTER, side),
+      psis: getPelvisPoint(PSIS_FROM_HIP_CENTER, side),
+      hip: getPelvisPoint(HIP_JOINT_FROM_HIP_CENTER, side),
+    })),
   };
 }

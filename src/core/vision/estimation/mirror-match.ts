@@ -1,5 +1,6 @@
-import type { Point } from "../../model/primitives";
+import { getDistance } from "../../measure/geometry";
 import type { PixelSource } from "../pixels";
+import type { Pair } from "./pairs";
 import { findPeakIndex, type PatchGrid, readPatch } from "./patch";
 import { getUnitVector, moveAlong } from "./segment-frame";
 
@@ -7,13 +8,18 @@ const STEP_CM = 0.16;
 
 /** In samples: about 3.4 × 2.4 cm, an eye with its lids. */
 const TEMPLATE_SIZE = { width: 21, height: 15 };
-const MAX_SHIFT = 6;
-const WINDOW_SIZE = {
-  width: TEMPLATE_SIZE.width + 2 * MAX_SHIFT,
-  height: TEMPLATE_SIZE.height + 2 * MAX_SHIFT,
-};
-const SHIFTS = Array.from({ length: 2 * MAX_SHIFT + 1 }, (_, index) => index);
 
+/** In samples. A pair that is off centre shifts its mirror image twice as far along x. */
+const MAX_SHIFT = { x: 12, y: 6 };
+const WINDOW_SIZE = {
+  width: TEMPLATE_SIZE.width + 2 * MAX_SHIFT.x,
+  height: TEMPLATE_SIZE.height + 2 * MAX_SHIFT.y,
+};
+const WINDOW_COLUMNS = [...Array(2 * MAX_SHIFT.x + 1).keys()];
+const WINDOW_ROWS = [...Array(2 * MAX_SHIFT.y + 1).keys()];
+
+/** Closer points, as in a turned head, would match a patch with its own mirror image. */
+const MIN_PAIR_DISTANCE_CM = 4.5;
 const MIN_CORRELATION = 0.6;
 
 function readBrightness(pixels: PixelSource, grid: PatchGrid): Float32Array {
@@ -57,10 +63,10 @@ function correlate(
  */
 export function alignMirroredPair(
   pixels: PixelSource,
-  first: Point,
-  second: Point,
+  { left: first, right: second }: Pair,
   pxPerCm: number,
-): [Point, Point] | undefined {
+): Pair | undefined {
+  if (getDistance(first, second) < MIN_PAIR_DISTANCE_CM * pxPerCm) return undefined;
   const xAxis = getUnitVector(first, second);
   const grid = { yAxis: { x: -xAxis.y, y: xAxis.x }, stepPx: STEP_CM * pxPerCm };
   const template = readBrightness(pixels, {
@@ -71,11 +77,14 @@ export function alignMirroredPair(
   });
   const window = readBrightness(pixels, { ...grid, ...WINDOW_SIZE, center: second, xAxis });
 
-  const rowScores = SHIFTS.map((top) =>
-    Math.max(...SHIFTS.map((left) => correlate(template, window, left, top))),
+  const rowScores = WINDOW_ROWS.map((top) =>
+    Math.max(...WINDOW_COLUMNS.map((left) => correlate(template, window, left, top))),
   );
   const bestTop = findPeakIndex(rowScores);
   if (bestTop === undefined || Math.max(...rowScores) < MIN_CORRELATION) return undefined;
-  const halfShiftPx = ((bestTop - MAX_SHIFT) * grid.stepPx) / 2;
-  return [moveAlong(first, grid.yAxis, -halfShiftPx), moveAlong(second, grid.yAxis, halfShiftPx)];
+  const halfShiftPx = ((bestTop - MAX_SHIFT.y) * grid.stepPx) / 2;
+  return {
+    left: moveAlong(first, grid.yAxis, -halfShiftPx),
+    right: moveAlong(second, grid.yAxis, halfShiftPx),
+  };
 }

@@ -1,16 +1,19 @@
 import type { Point } from "../../model/primitives";
 
+/** A displacement in a `SegmentFrame`. */
+export type Offset = readonly [xCm: number, yCm: number];
+
 /**
  * Axes that turn with a body segment, in centimetres. y points up the segment, as when standing;
  * x points across it: forward in a side view, otherwise outward.
  */
 export interface SegmentFrame {
-  /** Returns the image point at (`xCm`, `yCm`) from `origin`. */
-  movePoint(origin: Point, xCm: number, yCm: number): Point;
+  /** Returns the image point at `offset` from `origin`. */
+  movePoint(origin: Point, offset: Offset): Point;
   /** The inverse of `movePoint`. */
   getOffset(origin: Point, point: Point): Point;
-  /** Returns the unit vector in the image that points along (`x`, `y`). */
-  getDirection(x: number, y: number): Point;
+  /** Returns the unit vector in the image that points along `offset`. */
+  getDirection(offset: Offset): Point;
 }
 
 export function getUnitVector(from: Point, to: Point): Point {
@@ -34,7 +37,7 @@ export function interpolatePoints(from: Point, to: Point, share: number): Point 
 /** `xSign` is +1 when x points to the image's right while `up` points to its top. */
 export function createSegmentFrame(up: Point, xSign: number, pxPerCm: number): SegmentFrame {
   const across = { x: -up.y * xSign, y: up.x * xSign };
-  const movePoint: SegmentFrame["movePoint"] = (origin, xCm, yCm) =>
+  const movePoint: SegmentFrame["movePoint"] = (origin, [xCm, yCm]) =>
     moveAlong(moveAlong(origin, across, xCm * pxPerCm), up, yCm * pxPerCm);
   return {
     movePoint,
@@ -42,6 +45,6 @@ export function createSegmentFrame(up: Point, xSign: number, pxPerCm: number): S
       x: projectOnto(origin, across, point) / pxPerCm,
       y: projectOnto(origin, up, point) / pxPerCm,
     }),
-    getDirection: (x, y) => getUnitVector({ x: 0, y: 0 }, movePoint({ x: 0, y: 0 }, x, y)),
+    getDirection: (offset) => getUnitVector({ x: 0, y: 0 }, movePoint({ x: 0, y: 0 }, offset)),
   };
 }

@@ -1,12 +1,14 @@
+import { getDistance, getMidpoint } from "../../measure/geometry";
 import type { Point } from "../../model/primitives";
 import type { Body, Estimate } from "./body";
-import type { SegmentFrame } from "./segment-frame";
+import { moveAlong, type SegmentFrame } from "./segment-frame";
 import { SIDES } from "./skeleton";
 
 const VERTEX_ABOVE_EARS_CM = 12.2;
 
-/** An outline further than this from the usual vertex is a hairstyle or a hat. */
-const VERTEX_TOLERANCE_CM = 2.5;
+/** An outline further than this from the usual vertex is partly a hairstyle or a hat. */
+const SKULL_TOLERANCE_CM = 2.5;
+const HAIR_TOLERANCE_CM = 10;
 
 /** The model's ankle lies above the ankle bones, where the leg is narrowest. */
 const ANKLE_ABOVE_FLOOR_CM = 9.4;
@@ -15,9 +17,12 @@ const ANKLE_ABOVE_FLOOR_CM = 9.4;
 const MAX_PLANTED_ANKLE_RISE_CM = 10;
 
 export function estimateVertex(body: Body, head: SegmentFrame, headCenter: Point): Estimate {
-  const expected = head.movePoint(headCenter, 0, VERTEX_ABOVE_EARS_CM);
-  const edge = body.findEdge(expected, head.getDirection(0, 1), VERTEX_TOLERANCE_CM);
-  return edge ? { ...edge, isObserved: true } : expected;
+  const up = head.getDirection([0, 1]);
+  const expected = moveAlong(headCenter, up, VERTEX_ABOVE_EARS_CM * body.headPxPerCm);
+  const edge = body.findEdge(expected, up, HAIR_TOLERANCE_CM);
+  if (!edge) return expected;
+  const isSkull = getDistance(expected, edge) <= SKULL_TOLERANCE_CM * body.pxPerCm;
+  return isSkull ? { ...edge, isObserved: true } : getMidpoint(expected, edge);
 }
 
 /** The floor below both ankles, or below the supporting one when a foot is lifted. */

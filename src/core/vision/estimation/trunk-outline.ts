@@ -2,7 +2,13 @@ import { clamp, getDistance } from "../../measure/geometry";
 import type { Point } from "../../model/primitives";
 import type { Body } from "./body";
 import { findApex } from "./outline";
-import { getUnitVector, moveAlong, projectOnto, type SegmentFrame } from "./segment-frame";
+import {
+  getUnitVector,
+  interpolatePoints,
+  moveAlong,
+  projectOnto,
+  type SegmentFrame,
+} from "./segment-frame";
 import { SIDES } from "./skeleton";
 
 const MAX_ARM_RADIUS_CM = 6;
@@ -12,6 +18,11 @@ const TRUNK_TOLERANCE_CM = 7;
 
 const APEX_SEARCH_OFFSETS_CM = [-6, -4, -2, 0, 2, 4, 6];
 const APEX_SOFTNESS_CM = 0.25;
+
+/** The point on the trunk's axis at `share` of the way from the hips to the shoulders. */
+export function getTrunkPoint({ hipCenter, getCenter }: Body, share: number): Point {
+  return interpolatePoints(hipCenter, getCenter("shoulder"), share);
+}
 
 function findNearestPoint(start: Point, end: Point, point: Point): Point {
   const direction = getUnitVector(start, end);
@@ -49,7 +60,7 @@ export interface TrunkCurve {
 /** Finds the apex of a curve of the trunk's outline. A partly hidden curve keeps its usual height. */
 export function findCurveApex(body: Body, { frame, expected, outward, shape }: TrunkCurve): Point {
   const edges = APEX_SEARCH_OFFSETS_CM.map((offsetCm) =>
-    findTrunkEdge(body, frame.movePoint(expected, 0, offsetCm), outward),
+    findTrunkEdge(body, frame.movePoint(expected, [0, offsetCm]), outward),
   );
   const sign = shape === "convex" ? 1 : -1;
   const getScoreCm = (edge: Point) => (sign * projectOnto(expected, outward, edge)) / body.pxPerCm;

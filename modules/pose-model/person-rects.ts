@@ -1,4 +1,4 @@
-import { getDistance, rotatePoint } from "../../src/core/measure/geometry";
+import { rotatePoint } from "../../src/core/measure/geometry";
 import type { Point, Rect, Size } from "../../src/core/model/primitives";
 import { createEdgeFinder } from "../../src/core/vision/estimation/outline";
 import { getUnitVector, moveAlong } from "../../src/core/vision/estimation/segment-frame";
@@ -10,18 +10,19 @@ import type { Pose } from "./landmark-pass";
 const HEAD_RADIUS_CM = 13;
 const MARGIN_CM = 2.5;
 
-/** A child's head is large for its body, so these also give the head's scale. */
-const EAR_TO_EAR_CM = 12;
-const EAR_TO_NOSE_CM = 8.5;
-
 /** Where hair, a hat or a high camera can make the head larger: angles from the neck's axis. */
 const CROWN_DIRECTIONS_DEG = [-45, 0, 45];
 const CROWN_TOLERANCE_CM = 10;
 
-/** About 25 cm, since the detector's chin is often 10 cm off. */
+/** Of a crop: about 25 cm, since the detector's chin is often 10 cm off. */
 const CANDIDATE_RADIUS_SHARE = 0.11;
 
-export function getBoundingRect(points: readonly Point[], margin: number): Rect {
+/** Of a crop: about 8 cm, from the joints to the skin. */
+const BODY_MARGIN_SHARE = 0.035;
+
+const FACE_JOINT = /^(nose|eye|ear|mouth)/;
+
+function getBoundingRect(points: readonly Point[], margin: number): Rect {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   const [x, y] = [Math.min(...xs) - margin, Math.min(...ys) - margin];
   return { x, y, w: Math.max(...xs) + margin - x, h: Math.max(...ys) + margin - y };
@@ -31,12 +32,7 @@ export function getBoundingRect(points: readonly Point[], margin: number): Rect 
 export function getHeadRect({ landmarks, bodyMask }: Pose, imageSize: Size): Rect {
   const skeleton = createSkeleton({ landmarks, imageSize });
   const center = skeleton.getCenter("ear");
-  const pxPerCm = Math.max(
-    skeleton.pxPerCm,
-    getDistance(skeleton.getJoint("ear", "left"), skeleton.getJoint("ear", "right")) /
-      EAR_TO_EAR_CM,
-    getDistance(center, skeleton.nose) / EAR_TO_NOSE_CM,
-  );
+  const pxPerCm = skeleton.headPxPerCm;
   const radius = HEAD_RADIUS_CM * pxPerCm;
   const findEdge = createEdgeFinder({ bodyMask, imageSize }, pxPerCm);
   const crown = CROWN_DIRECTIONS_DEG.flatMap((degrees) => {
@@ -53,4 +49,10 @@ export function getHeadRect({ landmarks, bodyMask }: Pose, imageSize: Size): Rec
 /** A looser box, for a person whom only the detector sees. */
 export function getCandidateHeadRect({ chin, crop }: Candidate): Rect {
   return getBoundingRect([chin], CANDIDATE_RADIUS_SHARE * crop.sidePx);
+}
+
+/** A box around the body from the shoulders down. */
+export function getBodyRect({ landmarks, nextCrop }: Pose): Rect {
+  const joints = landmarks.filter(({ key }) => !FACE_JOINT.test(key));
+  return getBoundingRect(joints, BODY_MARGIN_SHARE * nextCrop.sidePx);
 }
