@@ -31,6 +31,9 @@ const LOST_MARKER_COST = 10;
 /** Favours labellings that keep the body connected. */
 const BROKEN_SEGMENT_COST = 2;
 
+/** A spot is ambiguous when a labelling that costs at most this much more gives it another key. */
+const AMBIGUITY_MARGIN = 2;
+
 /** Bounds the search. */
 const MAX_CANDIDATE_COUNT = 4;
 
@@ -58,7 +61,7 @@ function getSegmentCost(segment: SegmentState, from: Point, to: Point, problem: 
 /**
  * Gives each marker a spot of its own or none, at the least total cost of movement and of changes
  * to the body's segments. The markers are decided together, by branch and bound, so that a hidden
- * one cannot take its neighbour's spot.
+ * one cannot take its neighbour's spot. An ambiguous spot is given to none.
  */
 export function assignSpots(problem: AssignmentProblem): Map<string, Spot> {
   const { fixedPoints, segments } = problem;
@@ -73,7 +76,8 @@ export function assignSpots(problem: AssignmentProblem): Map<string, Spot> {
   /** Holds undefined for a marker that is decided to be lost. */
   const points = new Map<string, Point | undefined>(fixedPoints);
   const chosenSpots: (Spot | undefined)[] = [];
-  let best = { cost: Infinity, spots: chosenSpots };
+  const solutions: { cost: number; spots: typeof chosenSpots }[] = [];
+  let maxCost = Infinity;
 
   function getDecidedSegmentCost(segment: SegmentState): number {
     if (!points.has(segment.from) || !points.has(segment.to)) return 0;
@@ -85,11 +89,12 @@ export function assignSpots(problem: AssignmentProblem): Map<string, Spot> {
   function searchAssignments(costSoFar: number): void {
     const marker = markers[chosenSpots.length];
     if (!marker) {
-      best = { cost: costSoFar, spots: [...chosenSpots] };
+      solutions.push({ cost: costSoFar, spots: [...chosenSpots] });
+      maxCost = Math.min(maxCost, costSoFar + AMBIGUITY_MARGIN);
       return;
     }
     for (const { spot, cost } of marker.options) {
-      if (costSoFar + cost >= best.cost) continue;
+      if (costSoFar + cost >= maxCost) continue;
       if (spot && chosenSpots.includes(spot)) continue;
       points.set(marker.key, spot);
       const totalCost = marker.ownSegments.reduce(
@@ -97,17 +102,23 @@ export function assignSpots(problem: AssignmentProblem): Map<string, Spot> {
         costSoFar + cost,
       );
       chosenSpots.push(spot);
-      if (totalCost < best.cost) searchAssignments(totalCost);
+      if (totalCost < maxCost) searchAssignments(totalCost);
       chosenSpots.pop();
     }
     points.delete(marker.key);
   }
 
   searchAssignments(0);
-  return new Map(
-    markers.flatMap(({ key }, index) => {
-      const spot = best.spots[index];
-      return spot ? [[key, spot] as const] : [];
-    }),
-  );
+  const [best, ...alternatives] = solutions
+    .filter(({ cost }) => cost < maxCost)
+    .sort((a, b) => a.cost - b.cost);
+  const spotsByKey = new Map<string, Spot>();
+  markers.forEach(({ key }, index) => {
+    const spot = best?.spots[index];
+    const isAmbiguous = alternatives.some(
+      ({ spots }) => spots[index] !== spot && spots.includes(spot),
+    );
+    if (spot && !isAmbiguous) spotsByKey.set(key, spot);
+  });
+  return spotsByKey;
 }

@@ -1,4 +1,4 @@
-import { getDistance } from "../../measure/geometry";
+import { findNearest, getDistance } from "../../measure/geometry";
 import type { Point } from "../../model/primitives";
 import type { Spot } from "../../model/video-track";
 
@@ -15,22 +15,6 @@ const MAX_STEP_CM = 6;
 
 /** A spot this close to a marker may be part of it, split off by a finger. */
 const FRAGMENT_DISTANCE_CM = 3;
-
-export function findNearest<T extends Point>(
-  points: readonly T[],
-  target: Point,
-  maxDistancePx: number,
-): T | undefined {
-  let nearest: T | undefined;
-  let nearestDistancePx = maxDistancePx;
-  for (const point of points) {
-    const distancePx = getDistance(point, target);
-    if (distancePx > nearestDistancePx) continue;
-    nearest = point;
-    nearestDistancePx = distancePx;
-  }
-  return nearest;
-}
 
 /** Maps each spot that continues a distractor to that distractor. */
 export function matchDistractors(

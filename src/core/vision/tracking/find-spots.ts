@@ -18,6 +18,9 @@ const SURROUNDINGS_RADIUS = 1 / 48;
 const MIN_SPOT_SIDE = 1 / 640;
 const MAX_SPOT_SIDE = 1 / 32;
 
+/** Relative to the square of the longer side: a sixth of a typical marker. Less is colour noise. */
+const MIN_FAINT_MASS = 1 / 600;
+
 /** A streak crosses the ring of samples around it twice. */
 const MAX_RING_CROSSINGS = 2;
 const RING_DIRECTIONS = Array.from({ length: 8 }, (_, index) => ({
@@ -96,12 +99,11 @@ export class SpotFinder {
 
     const stride = Math.ceil(SCAN_STRIDE * Math.max(width, height));
     const spots = this.scanGrid(pixels, stride);
-    const countClearSpots = () => spots.filter((spot) => !spot.faint).length;
     // A small or foreshortened marker can lie between the grid's points.
-    if (countClearSpots() < Math.max(this.markerCount, this.previousSpotCount)) {
+    if (spots.length < Math.max(this.markerCount, this.previousSpotCount)) {
       spots.push(...this.scanGrid(pixels, Math.ceil(stride / 3)));
     }
-    this.previousSpotCount = countClearSpots();
+    this.previousSpotCount = spots.length;
     return spots.sort((a, b) => b.peak - a.peak).slice(0, MAX_SPOT_COUNT);
   }
 
@@ -157,12 +159,9 @@ export class SpotFinder {
     if (region.length < (MIN_SPOT_SIDE * frameSide) ** 2) return undefined;
 
     const [red = 0, green = 0, blue = 0] = data.subarray(peakIndex * 4, peakIndex * 4 + 3);
-    return {
-      x: xSum / weightSum + 0.5,
-      y: ySum / weightSum + 0.5,
-      mass: weightSum + region.length * (edge - Math.min(0, surroundings)),
-      faint: getGreenness(red, green, blue) <= 0,
-      peak,
-    };
+    const faint = getGreenness(red, green, blue) <= 0;
+    const mass = weightSum + region.length * (edge - Math.min(0, surroundings));
+    if (faint && mass < MIN_FAINT_MASS * frameSide ** 2) return undefined;
+    return { x: xSum / weightSum + 0.5, y: ySum / weightSum + 0.5, mass, faint, peak };
   }
 }

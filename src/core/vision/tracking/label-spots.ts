@@ -4,7 +4,7 @@ import type { Landmark } from "../../model/photo";
 import type { Spot } from "../../model/video-track";
 import { assignSpots } from "./assign-spots";
 import { BODY_SEGMENTS, estimatePxPerCm } from "./body-segments";
-import { toMarkerLandmark } from "./marker-state";
+import { FAINT_SPOT_COST, toMarkerLandmark } from "./marker-state";
 
 /** The typical distance between a marker and the pose model's estimate of its landmark. */
 const ESTIMATE_ERROR_CM = 4;
@@ -17,7 +17,9 @@ function labelByEstimates(spots: readonly Spot[], estimates: readonly Landmark[]
     key: estimate.key,
     candidates: spots.map((spot) => ({
       spot,
-      cost: (getDistance(spot, estimate) / pxPerCm / ESTIMATE_ERROR_CM) ** 2,
+      cost:
+        (getDistance(spot, estimate) / pxPerCm / ESTIMATE_ERROR_CM) ** 2 +
+        (spot.faint ? FAINT_SPOT_COST : 0),
     })),
   }));
   const problem = { markers, fixedPoints: new Map(), segments: [], timeMs: 0, pxPerCm };

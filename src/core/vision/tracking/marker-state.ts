@@ -27,7 +27,7 @@ const MAX_MASS_RATIO = 5;
 const MASS_SMOOTHING = 0.3;
 
 /** Makes a clear spot win over a faint one, and keeps faint ones close to the prediction. */
-const FAINT_SPOT_COST = 4;
+export const FAINT_SPOT_COST = 2;
 
 export function toMarkerLandmark(key: string, { x, y }: Point): Landmark {
   return { key, x, y, source: "green", confirmed: true };

@@ -1,11 +1,11 @@
 import { computeLean } from "../../measure/formulas";
-import { getDistance } from "../../measure/geometry";
+import { findNearest, getDistance } from "../../measure/geometry";
 import type { Landmark } from "../../model/photo";
 import type { Point } from "../../model/primitives";
 import type { Spot } from "../../model/video-track";
 import { assignSpots, type MarkerCandidates, type SegmentState } from "./assign-spots";
 import { BODY_SEGMENTS } from "./body-segments";
-import { advanceDistractor, type Distractor, findNearest, matchDistractors } from "./distractors";
+import { advanceDistractor, type Distractor, matchDistractors } from "./distractors";
 import {
   advanceMarker,
   getMatchCost,
@@ -18,6 +18,9 @@ import {
 /** A point this close to a spot is on it. */
 const SAME_SPOT_DISTANCE_CM = 3;
 
+/** A marker seldom returns in the very frame in which its neighbour disappears. */
+const RETURN_COST = 4;
+
 const LENGTH_SMOOTHING = 0.3;
 
 /** Labels the spots of consecutive frames, forwards or backwards in time. */
@@ -26,6 +29,7 @@ export class MarkerTracker {
   /** Keyed by index in `BODY_SEGMENTS`. */
   private readonly segments = new Map<number, SegmentState>();
   private distractors: Distractor[] = [];
+  private previousTimeMs?: number;
 
   constructor(private readonly pxPerCm: number) {}
 
@@ -64,6 +68,7 @@ export class MarkerTracker {
     }
 
     this.recordPoints(points, timeMs);
+    this.previousTimeMs = timeMs;
     this.distractors = excludeSpots(freeSpots, points).map((spot) =>
       advanceDistractor(spot, distractorsBySpot.get(spot), points, pxPerCm),
     );
@@ -82,9 +87,10 @@ export class MarkerTracker {
       if (!distractor?.excludedKeys.has(marker.key)) return false;
       return getDistance(spot, distractor.position) < getDistance(spot, prediction);
     }
+    const baseCost = marker.timeMs === this.previousTimeMs ? 0 : RETURN_COST;
     const candidates = spots
       .filter((spot) => !isDistractor(spot))
-      .map((spot) => ({ spot, cost: getMatchCost(marker, spot, timeMs, this.pxPerCm) }))
+      .map((spot) => ({ spot, cost: baseCost + getMatchCost(marker, spot, timeMs, this.pxPerCm) }))
       .filter(({ cost }) => cost < Infinity);
     return { key: marker.key, candidates };
   }

@@ -1,5 +1,6 @@
 import type { Size } from "../../model/primitives";
 import type { TrackedFrame } from "../../model/video-track";
+import { getMedian } from "../median";
 import { estimatePxPerCm } from "./body-segments";
 import { MarkerTracker } from "./marker-tracker";
 
@@ -8,11 +9,11 @@ const TYPICAL_FRAME_SPAN_CM = 250;
 
 /** The median scale of `frames`, or a typical one where no frame shows a whole body segment. */
 export function estimateVideoScale(frames: readonly TrackedFrame[], frameSize: Size): number {
-  const scales = frames
-    .flatMap(({ anchors = [], landmarks }) => estimatePxPerCm([...anchors, ...landmarks]) ?? [])
-    .sort((a, b) => a - b);
+  const scales = frames.flatMap(
+    ({ anchors = [], landmarks }) => estimatePxPerCm([...anchors, ...landmarks]) ?? [],
+  );
   const typicalScale = Math.max(frameSize.width, frameSize.height) / TYPICAL_FRAME_SPAN_CM;
-  return scales[scales.length >> 1] ?? typicalScale;
+  return scales.length > 0 ? getMedian(scales) : typicalScale;
 }
 
 /** The index of the last frame that anchors a marker for the first time. */

@@ -2,6 +2,7 @@ import { toRect } from "../../drawing/sizes";
 import { containsPoint, getDistance } from "../../measure/geometry";
 import { findLandmark } from "../../measure/landmarks";
 import { decideMasks } from "../../measure/masks";
+import type { Landmark } from "../../model/photo";
 import type { Point, Rect, Size } from "../../model/primitives";
 import type { TrackedFrame } from "../../model/video-track";
 import { estimateVideoScale } from "./track-markers";
@@ -14,7 +15,10 @@ const FACE_REACHES: readonly (readonly [key: string, reachCm: number])[] = [
   ["psis", 85],
   ["trochanter", 90],
   ["knee", 130],
+  ["malleolus", 170],
 ];
+
+const NECK_TO_TRUNK_RATIO = 0.3;
 
 /** A narrower mask covers someone further away than the subject. */
 const MIN_HEAD_WIDTH_CM = 18;
@@ -32,16 +36,30 @@ function padRect({ x, y, w, h }: Rect, paddingPx: number): Rect {
   return { x: x - paddingPx, y: y - paddingPx, w: w + 2 * paddingPx, h: h + 2 * paddingPx };
 }
 
+/** Where the head is when the neck is in line with the trunk. */
+function estimateHeadCenter(landmarks: readonly Landmark[]): Point | undefined {
+  const shoulder = findLandmark(landmarks, "acromion");
+  const hip = findLandmark(landmarks, "trochanter");
+  if (!shoulder || !hip) return undefined;
+  return {
+    x: shoulder.x + NECK_TO_TRUNK_RATIO * (shoulder.x - hip.x),
+    y: shoulder.y + NECK_TO_TRUNK_RATIO * (shoulder.y - hip.y),
+  };
+}
+
 /** The masks of a photo, plus everywhere the subject's face can be when none of them is on it. */
 function decideFrameMasks({ landmarks, faceRects = [] }: TrackedFrame, pxPerCm: number) {
   const headMasks = decideMasks({ landmarks, faceRects }) ?? [];
+  const headCenter = findLandmark(landmarks, "tragus") ?? estimateHeadCenter(landmarks);
   for (const [key, reachCm] of FACE_REACHES) {
     const landmark = findLandmark(landmarks, key);
     if (!landmark) continue;
     const reachPx = reachCm * pxPerCm;
     const isCovered = headMasks.some(
       (mask) =>
-        mask.w >= MIN_HEAD_WIDTH_CM * pxPerCm && getDistance(getCenter(mask), landmark) <= reachPx,
+        mask.w >= MIN_HEAD_WIDTH_CM * pxPerCm &&
+        getDistance(getCenter(mask), landmark) <= reachPx &&
+        (!headCenter || containsPoint(mask, headCenter)),
     );
     const reachMask = padRect({ x: landmark.x, y: landmark.y, w: 0, h: 0 }, reachPx);
     return { headMasks, reachMasks: isCovered ? [] : [reachMask] };
@@ -89,12 +107,7 @@ export function decideVideoMasks(frames: readonly TrackedFrame[], frameSize: Siz
   const earlierMasks = listHeldMasks(ownMasks);
   const laterMasks = listHeldMasks([...ownMasks].reverse()).reverse();
   return ownMasks.map(({ headMasks, reachMasks }, index) => {
-    const masks = [
-      headMasks,
-      reachMasks,
-      earlierMasks[index] ?? [],
-      laterMasks[index] ?? [],
-    ].flat();
-    return masks.length > 0 ? masks : [toRect(frameSize)];
+    if (headMasks.length + reachMasks.length === 0) return [toRect(frameSize)];
+    return [headMasks, reachMasks, earlierMasks[index] ?? [], laterMasks[index] ?? []].flat();
   });
 }

@@ -1,9 +1,9 @@
 import type { DecodedFrame } from "../../../core/device/video/types";
 import { isSideView } from "../../../core/measure/body-frame";
-import { roundTo } from "../../../core/measure/geometry";
+import { findNearest, roundTo } from "../../../core/measure/geometry";
 import type { Landmark } from "../../../core/model/photo";
 import type { Mode, PhotoView, Point, Side } from "../../../core/model/primitives";
-import type { TrackedFrame } from "../../../core/model/video-track";
+import type { Spot, TrackedFrame } from "../../../core/model/video-track";
 import { detectView } from "../../../core/vision/estimation/detect-view";
 import { estimateLandmarks } from "../../../core/vision/estimation/estimate-landmarks";
 import type { PixelSource } from "../../../core/vision/pixels";
@@ -26,6 +26,9 @@ interface FrameAnalyzer {
 
 /** The pose model is slow, so a frame in which it fails is followed by a pause. */
 const RETRY_INTERVAL_MS = 1000;
+
+/** A marker that moves less than this between frames stays sharp. */
+const MIN_BLUR_PX = 10;
 
 function roundPoint<T extends Point>(point: T): T {
   return { ...point, x: roundTo(point.x, 2), y: roundTo(point.y, 2) };
@@ -52,6 +55,7 @@ function createGreenAnalyzer({
   const spotFinder = new SpotFinder(landmarkKeys.length);
   const unlabelledKeys = new Set(landmarkKeys);
   let lastAttempt = { timeMs: -Infinity, spotCount: 0 };
+  let previousSpots: readonly Spot[] | undefined;
   let view: Side | undefined;
 
   function isLabellingDue(timeMs: number, spotCount: number): boolean {
@@ -69,14 +73,18 @@ function createGreenAnalyzer({
         mass: Math.round(spot.mass),
         faint: spot.faint,
       }));
-      const clearSpots = spots.filter((spot) => !spot.faint);
-      if (!isLabellingDue(frame.timeMs, clearSpots.length)) return { spots };
+      // A faint spot can be a blurred marker only if it moves.
+      const markerSpots = spots.filter(
+        (spot) => !spot.faint || (previousSpots && !findNearest(previousSpots, spot, MIN_BLUR_PX)),
+      );
+      previousSpots = spots;
+      if (!isLabellingDue(frame.timeMs, markerSpots.length)) return { spots };
 
-      lastAttempt = { timeMs: frame.timeMs, spotCount: clearSpots.length };
+      lastAttempt = { timeMs: frame.timeMs, spotCount: markerSpots.length };
       const detection = await withPixels(frame, (pixels) => poseDetector.detect(pixels, signal));
       view ??= toSide(detectView(detection));
       const estimates: Landmark[] = view ? estimateLandmarks(detection, { view }) : [];
-      const anchors = labelSpots(clearSpots, landmarkKeys, estimates).filter(({ key }) =>
+      const anchors = labelSpots(markerSpots, landmarkKeys, estimates).filter(({ key }) =>
         unlabelledKeys.has(key),
       );
       for (const { key } of anchors) unlabelledKeys.delete(key);

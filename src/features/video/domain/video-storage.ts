@@ -1,13 +1,12 @@
 import type { VideoFile } from "../../../core/device/video/types";
-import { createId } from "../../../core/ids";
 import type { Session } from "../../../core/model/session";
 import type { VideoAnalysis } from "../../../core/model/video-analysis";
 import type { AppServices } from "../../../core/services";
 import { getSessionDirectory } from "../../../core/storage/file-paths";
+import { getChosenMode } from "../../placement/domain/placement-edits";
 import { THUMBNAIL_SIDE_PX } from "../../sessions/domain/create-photo";
 import { updateSession } from "../../sessions/store/session-store";
-import { DEFAULT_SAMPLING_RATE, MAX_CLIP_MS } from "./sampling";
-import { DEFAULT_ANGLE_CHOICE } from "./video-angles";
+import { createVideoAnalysis } from "./create-video";
 
 type StorageServices = Pick<AppServices, "device" | "storage">;
 
@@ -37,7 +36,7 @@ async function storeThumbnail({ device }: StorageServices, file: VideoFile, path
 /** Checks that `source` can be analysed, moves it into the session's directory and returns a draft. */
 export async function storeVideo(
   services: StorageServices,
-  session: Pick<Session, "id" | "subjectId" | "mode">,
+  session: Session,
   stepId: string,
   source: VideoSource,
 ): Promise<VideoAnalysis> {
@@ -52,23 +51,11 @@ export async function storeVideo(
   const uri = await reserveFile(/\.mov$/i.test(source.uri) ? "mov" : "mp4");
   await device.files.moveFrom(source.uri, uri);
 
+  const rollDeg = source.sensorRollDeg ?? 0;
   return {
-    id: createId(),
-    stepId,
-    status: "draft",
+    ...createVideoAnalysis(stepId, file, getChosenMode(session)),
     uri,
     thumbnailUri,
-    widthPx: file.width,
-    heightPx: file.height,
-    durationMs: file.durationMs,
-    startMs: 0,
-    endMs: Math.min(file.durationMs, MAX_CLIP_MS),
-    fps: DEFAULT_SAMPLING_RATE,
-    mode: session.mode,
-    view: "right",
-    rollDeg: source.sensorRollDeg ?? 0,
-    ...DEFAULT_ANGLE_CHOICE,
-    maskEnabled: true,
-    resultMasked: false,
+    rollDeg,
   };
 }
