@@ -42,6 +42,8 @@ export interface VideoFile extends Size {
   /** The longer side of the source's frames. */
   readonly sourceSidePx: number;
   readonly durationMs: number;
+  /** True when the file is known to lack frames after `durationMs`. `readFrames` can find more damage. */
+  readonly isTruncated?: boolean;
   /** The timestamp of every frame, ascending. A phone derives them from the average frame rate. */
   readonly frameTimesMs: readonly number[];
   /**

@@ -7,6 +7,7 @@ const CODEC_NAMES: Readonly<Record<string, string>> = {
   hevc: "HEVC (H.265)",
   hvc1: "HEVC (H.265)",
   av01: "AV1",
+  prores: "ProRes",
   vp09: "VP9",
   "x-vnd.on2.vp9": "VP9",
 };

@@ -15,7 +15,7 @@ import { UserFacingError } from "../../text/user-facing-error";
 import { readBlob } from "../files/files.web";
 import { STORED_JPEG_QUALITY } from "../pictures/encoding";
 import { encodeSamples } from "./encode-samples.web";
-import { toSeekSeconds, MAX_FRAME_SIDE_PX } from "./frames";
+import { MAX_FRAME_SIDE_PX, toSeekSeconds } from "./frames";
 import { createSampleConverter, readSamples } from "./samples.web";
 import type { VideoFile } from "./types";
 import {
@@ -23,6 +23,9 @@ import {
   createUnreadableVideoError,
   createUnsupportedCodecError,
 } from "./video-errors";
+
+/** The duration that a container states can include a longer sound track. */
+const DURATION_TOLERANCE_MS = 250;
 
 /** Reads the packet index, because a browser's own recording states no duration. */
 async function readTiming(track: InputVideoTrack) {
@@ -36,7 +39,12 @@ async function readTiming(track: InputVideoTrack) {
     if (timestamp >= 0) frameTimesMs.push(roundTo(timestamp * 1000, 2));
     durationMs = Math.max(durationMs, roundTo((timestamp + duration) * 1000, 2));
   }
-  return { durationMs, frameTimesMs: frameTimesMs.sort((a, b) => a - b) };
+  const statedDurationMs = 1000 * ((await track.getDurationFromMetadata()) ?? 0);
+  return {
+    durationMs,
+    isTruncated: statedDurationMs > durationMs + DURATION_TOLERANCE_MS,
+    frameTimesMs: frameTimesMs.sort((a, b) => a - b),
+  };
 }
 
 async function createVideoFile(input: Input): Promise<VideoFile> {

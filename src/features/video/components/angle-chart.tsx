@@ -26,7 +26,8 @@ const Plot = memo(function Plot({ layout }: { readonly layout: ChartLayout }) {
   const { plot, lines, backdrop } = layout;
   const dataSet = lines.map((points) => ({
     color: primary,
-    data: points.map(({ x, y }) => ({ x: x - plot.x, value: plot.y + plot.h - y })),
+    // A point without a label is labelled with its `x`.
+    data: points.map(({ x, y }) => ({ x: x - plot.x, value: plot.y + plot.h - y, label: " " })),
   }));
   return (
     <>

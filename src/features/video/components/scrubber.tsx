@@ -47,7 +47,7 @@ export function Scrubber(props: ScrubberProps) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

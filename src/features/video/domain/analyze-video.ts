@@ -65,9 +65,11 @@ export async function analyzeVideo(
     throw new UserFacingError("This part of the video cannot be read. Choose another part.");
   }
 
+  const reachesEnd = file.frameTimesMs.every((timeMs) => timeMs < endMs);
+  const truncated = readCount < timesMs.length || (reachesEnd && file.isTruncated === true);
   const trackedFrames = deriveLandmarks(frames, mode, file);
   return {
-    track: { frames: trackedFrames, truncated: readCount < timesMs.length },
+    track: { frames: trackedFrames, truncated },
     view: analyzer.getView() ?? inferView(trackedFrames, settings),
   };
 }

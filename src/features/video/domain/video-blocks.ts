@@ -31,7 +31,7 @@ import {
   STATISTIC_LABELS,
 } from "./video-text";
 
-const CHART_STYLE = { width: CONTENT_WIDTH, height: 88, fontSize: 8, palette: PAPER_PALETTE };
+const CHART_STYLE = { width: CONTENT_WIDTH, height: 76, fontSize: 8, palette: PAPER_PALETTE };
 const KEY_FRAME_GAP = 9;
 
 function createStatisticsTable(seriesList: readonly AngleSeries[]): Block[] {
