@@ -1,43 +1,5 @@
+import { seedBrowser } from "../../../dev/tools/seed-browser";
 import { createMemoryServices } from "../../support/builders";
-
-const BLANK_PATH = "/blank-page";
-const BLANK_HTML = '<link rel="icon" href="data:,">';
-
-async function writeBrowserStorage({ records, files }) {
-  const openRequest = indexedDB.open("aplomb", 1);
-  openRequest.onupgradeneeded = () => openRequest.result.createObjectStore("entries");
-  await new Promise((resolve) => (openRequest.onsuccess = resolve));
-  const transaction = openRequest.result.transaction("entries", "readwrite");
-  for (const [key, text] of records) transaction.objectStore("entries").put(text, key);
-  await new Promise((resolve) => (transaction.oncomplete = resolve));
-  openRequest.result.close();
-
-  for (const [path, base64] of files) {
-    const segments = ["files", ...path.split("/")];
-    const fileName = segments.pop();
-    let directory = await navigator.storage.getDirectory();
-    for (const name of segments)
-      directory = await directory.getDirectoryHandle(name, { create: true });
-    const writable = await (
-      await directory.getFileHandle(fileName, { create: true })
-    ).createWritable();
-    await writable.write(await (await fetch(`data:;base64,${base64}`)).blob());
-    await writable.close();
-  }
-}
-
-/** Copies the records and files of an in-memory device into the browser. */
-export async function copyDeviceToBrowser(page, { keyValueStore, files }) {
-  await page.route(`**${BLANK_PATH}`, (route) =>
-    route.fulfill({ contentType: "text/html", body: BLANK_HTML }),
-  );
-  await page.goto(BLANK_PATH);
-  await page.unroute(`**${BLANK_PATH}`);
-  await page.evaluate(writeBrowserStorage, {
-    records: [...keyValueStore.entries],
-    files: [...files.entries].map(([path, bytes]) => [path, Buffer.from(bytes).toString("base64")]),
-  });
-}
 
 /**
  * Prepares the browser's storage before the app is opened, with the disclaimer accepted.
@@ -47,7 +9,8 @@ export async function seedStorage(page, populate) {
   const services = createMemoryServices();
   await services.storage.settings.update({ disclaimerAccepted: true, guideOffered: true });
   const result = await populate?.(services);
-  await copyDeviceToBrowser(page, services.device);
+  const { keyValueStore, files } = services.device;
+  await seedBrowser(page, [...keyValueStore.entries], [...files.entries]);
   return result;
 }
 
@@ -74,4 +37,39 @@ export function readBrowserStorage(page) {
       filePaths,
     };
   });
+}
+
+/** Resolves once every write that the app has started is committed. */
+export function waitForStorageIdle(page) {
+  return page.evaluate(() => navigator.locks.request("aplomb-write", () => undefined));
+}
+
+/** Makes writes of records or of files fail as on a full device. Returns a function that undoes it. */
+export async function simulateFullDevice(page, storeName) {
+  const restoreHandle = await page.evaluateHandle((name) => {
+    const [prototype, methodName] =
+      name === "records"
+        ? [IDBObjectStore.prototype, "put"]
+        : [FileSystemFileHandle.prototype, "createWritable"];
+    const originalMethod = prototype[methodName];
+    prototype[methodName] = () => {
+      throw new DOMException("", "QuotaExceededError");
+    };
+    return () => void (prototype[methodName] = originalMethod);
+  }, storeName);
+  return () => restoreHandle.evaluate((restoreMethod) => restoreMethod());
+}
+
+export async function readStoredFile(page, path) {
+  const bytes = await page.evaluate(
+    async (segments) => {
+      const fileName = segments.pop();
+      let directory = await navigator.storage.getDirectory();
+      for (const name of segments) directory = await directory.getDirectoryHandle(name);
+      const file = await (await directory.getFileHandle(fileName)).getFile();
+      return new Uint8Array(await file.arrayBuffer());
+    },
+    ["files", ...path.split("/")],
+  );
+  return Buffer.from(bytes);
 }
