@@ -3,14 +3,12 @@ import { discardTemporaryFile } from "../../src/core/device/files/files.web";
 import { importPicture } from "../../src/core/device/pictures/import-picture";
 import { pictures } from "../../src/core/device/pictures/pictures.web";
 import { VIEW_LANDMARKS, VIEW_STICKERS } from "../../src/core/measure/landmark-catalog";
-import type { Photo } from "../../src/core/model/photo";
 import type { Size } from "../../src/core/model/primitives";
-import { createSkeleton } from "../../src/core/vision/estimation/skeleton";
-import type { PoseDetection } from "../../src/core/vision/pose-detector";
 import {
   type AutomaticMode,
   computePlacement,
 } from "../../src/features/placement/domain/compute-placement";
+import { detectCameraEnd } from "../../src/features/placement/domain/view-correction";
 import { MAX_PHOTO_SIDE_PX } from "../../src/features/sessions/domain/create-photo";
 
 const PICTURE_EXTENSION = /\.(jpe?g|png|webp|gif|bmp|tiff?|hei[cf]|avif)$/i;
@@ -28,16 +26,6 @@ function parseView(fileName: string) {
   throw new Error(`The file name has none of ${VIEWS.map((name) => `-${name}-`).join(", ")}.`);
 }
 
-/** The head end, unless the shoulders lie beyond the hips and the left hip is on the left. */
-function detectCameraEnd(detection: PoseDetection): Photo["cameraEnd"] {
-  if (detection.landmarks.length === 0) return "head";
-  const { getJoint } = createSkeleton(detection);
-  const isSeenFromBehind =
-    getJoint("shoulder", "left").depth + getJoint("shoulder", "right").depth > 0 &&
-    getJoint("hip", "left").x < getJoint("hip", "right").x;
-  return isSeenFromBehind ? "behind" : "head";
-}
-
 async function readUprightSize(uri: string): Promise<Size> {
   const { width, height, close } = await pictures.openPixels(uri);
   close();
@@ -51,7 +39,7 @@ export async function placePicture(mode: AutomaticMode, uri: string, fileName: s
   try {
     const view = parseView(fileName);
     const detection = await poseDetector.detect(pixels);
-    const cameraEnd = view === "bend" ? detectCameraEnd(detection) : undefined;
+    const cameraEnd = view === "bend" ? (detectCameraEnd(detection) ?? "head") : undefined;
     const { landmarks, markers } = computePlacement(pixels, detection, {
       mode,
       view,

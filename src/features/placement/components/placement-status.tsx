@@ -23,7 +23,7 @@ export function PlacementStatus({ placement }: { readonly placement: Placement }
   }
   if (!notice) return null;
 
-  const needsDecision = notice.otherView !== undefined;
+  const needsDecision = notice.otherViewpoint !== undefined;
   const buttons = actions.map((action, index) => (
     <Button
       key={action.label}

@@ -2,10 +2,11 @@ import { MODE_LABELS, VIEW_LABELS } from "../../../core/measure/format";
 import { findLandmark, getLandmarkName, isCustomKey } from "../../../core/measure/landmarks";
 import { listMissingLandmarks, listSlotStickers } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
-import type { Mode, PhotoView } from "../../../core/model/primitives";
+import type { Mode } from "../../../core/model/primitives";
 import { formatCount } from "../../../core/text/numbers";
 import type { PoseDetection } from "../../../core/vision/pose-detector";
 import type { AutomaticMode, PlacedPoints } from "./compute-placement";
+import type { Viewpoint } from "./view-correction";
 
 /** A longer list of missing markers is given as a count only. */
 const MAX_NAMED_COUNT = 2;
@@ -14,8 +15,8 @@ export interface PlacementNotice {
   readonly kind: "info" | "warning";
   readonly message: string;
   readonly action?: "retake" | "retry";
-  /** The view that the photo shows instead of its slot's. No points were placed. */
-  readonly otherView?: PhotoView;
+  /** What the photo shows instead of the expected viewpoint. No points were placed. */
+  readonly otherViewpoint?: Viewpoint;
 }
 
 export const FAILED_NOTICE: PlacementNotice = {
@@ -37,12 +38,16 @@ export function createLockedNotice(mode: Mode): PlacementNotice {
   };
 }
 
-export function createViewNotice(slot: PhotoSlot, otherView: PhotoView): PlacementNotice {
-  const [shown, expected] = [otherView, slot.view].map((view) => VIEW_LABELS[view].toLowerCase());
+export function describeViewpoint({ view, cameraEnd }: Viewpoint): string {
+  if (view !== "bend") return VIEW_LABELS[view].toLowerCase();
+  return cameraEnd === "head" ? "head-end view" : "view from behind";
+}
+
+export function createViewNotice(expected: Viewpoint, otherViewpoint: Viewpoint): PlacementNotice {
   return {
     kind: "warning",
-    message: `This looks like the ${shown}, not the ${expected}.`,
-    otherView,
+    message: `This looks like the ${describeViewpoint(otherViewpoint)}, not the ${describeViewpoint(expected)}.`,
+    otherViewpoint,
   };
 }
 
@@ -64,9 +69,7 @@ function describeMarkers(slot: PhotoSlot, { landmarks, markers }: PlacedPoints):
   const unmatchedCount =
     markers.length - landmarks.filter(({ source }) => source === "green").length;
   if (unmatchedCount > 0) {
-    sentences.push(
-      `${formatCount(unmatchedCount, "marker is", "markers are")} ringed for you to assign.`,
-    );
+    sentences.push(`${formatCount(unmatchedCount, "marker is", "markers are")} unassigned.`);
   }
   return sentences;
 }

@@ -1,19 +1,19 @@
 import { useEffect, useEffectEvent } from "react";
-import { VIEW_LABELS } from "../../../core/measure/format";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
 import { findSlotPhoto, type Session } from "../../../core/model/session";
 import { useServices } from "../../../core/services";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
-import { updateSession } from "../../sessions/store/session-store";
+import { updatePhoto, updateSession } from "../../sessions/store/session-store";
 import { canUseTool } from "../../subscription/store/entitlement";
 import { getChosenMode, movePhotoToSlot } from "../domain/placement-edits";
-import { MANUAL_NOTICE, type PlacementNotice } from "../domain/placement-notice";
-import { findCorrectSlot } from "../domain/view-correction";
+import { describeViewpoint, MANUAL_NOTICE, type PlacementNotice } from "../domain/placement-notice";
+import { findCorrectSlot, type Viewpoint } from "../domain/view-correction";
 import {
   cancelPlacement,
   dismissNotice,
   getCurrentNotice,
+  type PlacementJob,
   runPlacement,
   usePlacementState,
 } from "../store/placement-store";
@@ -34,6 +34,29 @@ export interface Placement {
   dismissNotice(): void;
 }
 
+/** Returns undefined when the session has no free slot for `viewpoint`. */
+function createCorrectionAction(job: PlacementJob, viewpoint: Viewpoint): NoticeAction | undefined {
+  const { session, photo, slot } = job;
+  const { view, cameraEnd } = viewpoint;
+  const name = describeViewpoint(viewpoint);
+  if (view === slot.view) {
+    return {
+      label: `Use as ${name}`,
+      onPress() {
+        updatePhoto(session.id, photo.id, (draft) => (draft.cameraEnd = cameraEnd));
+        void runPlacement({ ...job, photo: { ...photo, cameraEnd } });
+      },
+    };
+  }
+  const correctSlot = findCorrectSlot(session, slot, view);
+  if (!correctSlot) return undefined;
+  return {
+    label: findSlotPhoto(session, correctSlot.id) ? `Swap with ${name}` : `Use as ${name}`,
+    onPress: () =>
+      updateSession(session.id, (draft) => movePhotoToSlot(draft, photo.id, correctSlot)),
+  };
+}
+
 /** Places the landmarks and finds the faces of a photo that is opened for the first time. */
 export function usePlacement(session: Session, photo: Photo, slot: PhotoSlot): Placement {
   const job = { services: useServices(), session, photo, slot };
@@ -47,25 +70,18 @@ export function usePlacement(session: Session, photo: Photo, slot: PhotoSlot): P
   }, [isPending, photo.uri, photo.slotId]);
   useFaceDetection(session.id, photo, !isPending);
 
-  function listActions({ action, otherView }: PlacementNotice): NoticeAction[] {
+  function listActions({ action, otherViewpoint }: PlacementNotice): NoticeAction[] {
     const retake = { label: "Retake photo", onPress: () => retakePhoto(session.id, slot.id) };
     if (action === "retake") return [retake];
     if (action === "retry") {
       return [{ label: "Place automatically", onPress: () => void runPlacement(job) }];
     }
-    if (!otherView) return [];
-
-    const correctSlot = findCorrectSlot(session, slot, otherView);
-    const move = correctSlot && {
-      label: `${findSlotPhoto(session, correctSlot.id) ? "Swap with" : "Use as"} ${VIEW_LABELS[otherView].toLowerCase()}`,
-      onPress: () =>
-        updateSession(session.id, (draft) => movePhotoToSlot(draft, photo.id, correctSlot)),
-    };
+    if (!otherViewpoint) return [];
     const keep = {
       label: "Keep as is",
       onPress: () => void runPlacement({ ...job, isViewConfirmed: true }),
     };
-    return [move ?? retake, keep];
+    return [createCorrectionAction(job, otherViewpoint) ?? retake, keep];
   }
 
   const chosenMode = getChosenMode(session);

@@ -16,7 +16,7 @@ import {
   MANUAL_NOTICE,
   type PlacementNotice,
 } from "../domain/placement-notice";
-import { detectOtherView } from "../domain/view-correction";
+import { detectOtherViewpoint } from "../domain/view-correction";
 import { updateSamePhoto } from "./update-same-photo";
 
 export interface PlacementJob {
@@ -73,10 +73,10 @@ async function analyzePhoto(job: PlacementJob, mode: AutomaticMode, signal: Abor
   const pixels = await pictures.openPixels(await files.getUri(photo.uri));
   try {
     const detection = await services.poseDetector.detect(pixels, signal);
-    const otherView = job.isViewConfirmed ? undefined : detectOtherView(detection, slot.view);
-    if (otherView) {
+    const otherViewpoint = job.isViewConfirmed ? undefined : detectOtherViewpoint(detection, photo);
+    if (otherViewpoint) {
       const placed = { landmarks: [], markers: [] };
-      return { detection, placed, notice: createViewNotice(slot, otherView) };
+      return { detection, placed, notice: createViewNotice(photo, otherViewpoint) };
     }
     const placed = computePlacement(pixels, detection, {
       mode,
