@@ -22,14 +22,18 @@ export function KeepRoutineButton({ subject, exerciseIds }: KeepRoutineButtonPro
   const navigation = useNavigation();
   const { storage } = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [lastKeptIds, setLastKeptIds] = useState<string[]>([]);
   const saveAction = useAsyncAction(async (routineExerciseIds: string[]) => {
     setIsDialogOpen(false);
     await storage.subjects.update(subject.id, { routineExerciseIds });
+    setLastKeptIds(exerciseIds);
     showToast("Routine saved");
   });
   const otherIds = subject.routineExerciseIds.filter((id) => !exerciseIds.includes(id));
   const otherTitles = listExercises(otherIds).map(({ title }) => title);
-  const isKept = otherIds.length === 0 && subject.routineExerciseIds.length === exerciseIds.length;
+  const isKept =
+    exerciseIds.every((id) => subject.routineExerciseIds.includes(id)) &&
+    (otherIds.length === 0 || lastKeptIds.join() === exerciseIds.join());
 
   function handlePress() {
     if (isKept) navigation.navigate("Routine", { subjectId: subject.id });
