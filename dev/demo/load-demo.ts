@@ -53,7 +53,10 @@ async function storeSession(
   { daysAgo, testType, photos, visit, status = "complete", conclusion = "" }: DemoSession,
   sessionIndex: number,
 ): Promise<void> {
-  const session = createSession(subjectId, planSingleTest({ testType }), "manual");
+  const id = `${subjectId}-${sessionIndex}`;
+  if (await services.storage.sessions.get(id)) return;
+
+  const session = { ...createSession(subjectId, planSingleTest({ testType }), "manual"), id };
   for (const slot of listSlots(session.steps)) {
     const recipe = photos[slot.view];
     if (recipe) {
@@ -74,7 +77,7 @@ async function storeSession(
 }
 
 async function storeCase(services: DemoServices, demoCase: DemoCase): Promise<void> {
-  const { subjects, sessions } = services.storage;
+  const { subjects } = services.storage;
   const { details, routineExerciseIds } = demoCase;
   let subjectId = (await subjects.list()).find(({ name }) => name === details.name)?.id;
   if (!subjectId) {
@@ -82,9 +85,8 @@ async function storeCase(services: DemoServices, demoCase: DemoCase): Promise<vo
     await subjects.update(subjectId, { routineExerciseIds });
   }
 
-  const storedCount = (await sessions.listSummaries(subjectId)).length;
   for (const [index, session] of demoCase.sessions.entries()) {
-    if (index >= storedCount) await storeSession(services, subjectId, session, index);
+    await storeSession(services, subjectId, session, index);
   }
 }
 

@@ -141,6 +141,7 @@ test("the PDF has the changes, the charts and only masked photos", async ({ page
   const { pageTexts, jpegs } = await readPdf(bytes);
   const text = pageTexts.join(" ");
   expect(text).toContain("<b>Test</b> A Progress report, 1 Jan 2026 to 1 Mar 2026");
+  expect(text).toContain("Improved: Craniovertebral angle (right side), from 43.0° to 51.0°.");
   expect(text).toContain("Craniovertebral angle 43.0° 51.0° +8.0° ±5° Improved");
   expect(text).toContain("Over time Craniovertebral angle 40° 42°");
 

@@ -14,7 +14,7 @@ const BODY_ANCHOR_KEYS = [
 ];
 
 /** The margin around the landmarks, as a share of the photo's longer side. */
-const MARGIN_SHARE = 0.06;
+const MARGIN_SHARE = 0.075;
 
 /** Maps image pixels: a rotation about the origin, then a scaling, then a translation. */
 export interface PhotoTransform {

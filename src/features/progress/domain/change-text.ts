@@ -2,7 +2,9 @@ import {
   describeDirection,
   formatResultValue,
   formatValue,
+  getMeasureTitle,
   UNIT_SUFFIXES,
+  VIEW_LABELS,
 } from "../../../core/measure/format";
 import type { Unit } from "../../../core/model/primitives";
 import type { Session } from "../../../core/model/session";
@@ -65,6 +67,13 @@ export function formatRoundValue(value: number, unit: Unit): string {
 
 export function formatThreshold({ threshold, after }: Change): string {
   return `±${formatRoundValue(threshold, after.measure.unit)}`;
+}
+
+/** Such as "Improved: Craniovertebral angle (right side), from 44.0° to 51.0°." */
+export function describeChange(change: Change): string {
+  const { before, after } = change;
+  const title = `${getMeasureTitle(after.measure)} (${VIEW_LABELS[after.view].toLowerCase()})`;
+  return `${formatVerdict(change)}: ${title}, from ${formatMeasurement(before)} to ${formatMeasurement(after)}.`;
 }
 
 /** Such as "7 measures compared: 2 improved, 5 within measurement error." */

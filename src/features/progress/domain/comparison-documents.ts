@@ -24,6 +24,7 @@ import {
 import { createFileTitle } from "../../reports/session-report/view-documents";
 import { alignPhotos } from "./alignment";
 import {
+  describeChange,
   formatDifference,
   formatMeasurement,
   formatTaggedDate,
@@ -41,7 +42,7 @@ import { type Pair, type Stage, STAGE_LABELS, STAGES } from "./session-pair";
 
 const COLUMN_GAP = 15;
 const COLUMN_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2;
-const PANE_SIZE = { width: COLUMN_WIDTH, height: 330 };
+const PANE_SIZE = { width: COLUMN_WIDTH, height: 290 };
 const OVERLAY_UNIT = 0.55;
 const MAX_PHOTO_SIDE_PX = 1600;
 
@@ -172,12 +173,14 @@ export async function buildProgressReport(
   const { sessions, views } = comparison;
   const changes = views.flatMap((view) => view.changes);
   const blocks = [
-    createTextBlock(summarizeChanges(changes), { style: "strong", spaceBefore: 8 }),
     ...STAGES.flatMap((stage) => {
       const { date, visit } = sessions[stage];
       const details = [formatDate(date), ...describeVisit(visit)].join(" · ");
       return createParagraphBlocks(`${STAGE_LABELS[stage]}: ${details}`);
     }),
+    createHeadingBlock("Summary"),
+    createTextBlock(summarizeChanges(changes), { style: "strong" }),
+    ...changes.filter(isRealChange).map((change) => createTextBlock(describeChange(change))),
     ...createKeyBlocks(changes),
   ];
   for (const view of views) blocks.push(...(await createViewBlocks(context, sessions, view)));
