@@ -160,6 +160,14 @@ test("a draft resumes at the next landmark after a reload", async ({ page }) => 
   await expectPointAt(page, "Right eye", FRONT.eye_R);
 });
 
+test("an optional group is offered after the required points", async ({ page }) => {
+  const { scapula_L, scapula_R, ...otherPoints } = readSampleTruth("back").landmarks;
+  await openEditor(page, { view: "back", photo: { landmarks: buildLandmarks(otherPoints) } });
+  await pressButton(page, "Add shoulder blades points");
+  await placeLandmarks(page, { scapula_L, scapula_R });
+  await expectPointAt(page, "Right shoulder blade", scapula_R);
+});
+
 test("a removed required point is asked for again", async ({ page }) => {
   await openEditor(page);
   await pressButton(page, "All points");

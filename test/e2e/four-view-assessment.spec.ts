@@ -80,7 +80,6 @@ for (const input of ["touch", "mouse"]) {
     for (const { view, key, side, value } of metrics) {
       const name = side ? `${key}_${side}` : key;
       const errorDeg = Math.abs(value - computeExpectedAngles(view)[name]);
-      console.log("ERR", errorDeg);
       expect(errorDeg, `${view} ${name}`).toBeLessThanOrEqual(TOLERANCE_DEG);
     }
   });

@@ -37,7 +37,7 @@ const EdgeLabels = memo(function EdgeLabels(orientation: Pick<Photo, "view" | "c
 
 interface EditorStageProps extends EditorProps {
   readonly canvasRef: Ref<CanvasHandle>;
-  /** Shown over the top of the photo. */
+  /** Shown over the bottom of the photo, away from the first landmarks. */
   readonly notice: ReactNode;
   readonly tabs: ReactNode;
   readonly panel: ReactNode;
@@ -103,10 +103,10 @@ export function EditorStage({ editor, canvasRef, notice, tabs, panel }: EditorSt
 
 const styles = StyleSheet.create({
   wideStage: { flexDirection: "row" },
-  sidebar: { width: SIDEBAR_WIDTH },
+  sidebar: { width: SIDEBAR_WIDTH, maxWidth: "50%" },
   widePanel: { padding: SPACING.lg, gap: SPACING.lg },
   narrowPanel: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: PANEL_PADDING },
   grow: { flexGrow: 1 },
   edgeLabels: { padding: SPACING.xs },
-  notice: { position: "absolute", top: SPACING.xs, left: SPACING.xs, right: SPACING.xs },
+  notice: { position: "absolute", bottom: SPACING.xs, left: SPACING.xs, right: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { containsPoint, getDistance } from "../../../core/measure/geometry";
+import { containsPoint, findNearest } from "../../../core/measure/geometry";
 import { getLandmarkName } from "../../../core/measure/landmarks";
 import type { Landmark } from "../../../core/model/photo";
 import type { Point, Rect } from "../../../core/model/primitives";
@@ -46,16 +46,6 @@ export const toHandleKey = (ownerId: string | number, handleName: string) =>
 export function parseHandleKey(key: string) {
   const [ownerId = "", handleName = ""] = key.split(":");
   return { ownerId, handleName };
-}
-
-export function findNearest<T extends Point>(
-  candidates: readonly T[],
-  position: Point,
-  maxDistance: number,
-): T | undefined {
-  return candidates
-    .filter((candidate) => getDistance(candidate, position) <= maxDistance)
-    .sort((a, b) => getDistance(a, position) - getDistance(b, position))[0];
 }
 
 /** `unitPx` is the size of one display point in image pixels. */

@@ -1,10 +1,9 @@
-import { getDistance } from "../../../core/measure/geometry";
+import { findNearest, getDistance } from "../../../core/measure/geometry";
 import { findLandmark } from "../../../core/measure/landmarks";
 import { listSlotLandmarks } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Landmark, Marker, Photo } from "../../../core/model/photo";
 import type { Point } from "../../../core/model/primitives";
-import { findNearest } from "./canvas-points";
 
 /** In display points, measured from the edge of the marker. */
 const SNAP_DISTANCE = 12;
@@ -34,7 +33,7 @@ export function isOnMarker(markers: readonly Marker[], position: Point): boolean
 
 /** Returns the measuring point of the marker near `position`, or else `position`. */
 export function snapToMarker(markers: readonly Marker[], position: Point, unitPx: number): Point {
-  const marker = findNearest(markers, position, Infinity);
+  const marker = findNearest(markers, position);
   const isInRange =
     marker && getDistance(marker, position) <= marker.radiusPx + SNAP_DISTANCE * unitPx;
   return isInRange ? getSnapTarget(marker) : position;

@@ -5,8 +5,9 @@ import { useIsWide } from "../../../theme/use-is-wide";
 const COMPACT_HEIGHT = 720;
 
 export function useEditorLayout() {
-  const isWide = useIsWide();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT && !isWide;
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWide() || width > height;
+  const isCompact = height < COMPACT_HEIGHT;
   /** Fixed, so that the photo never resizes when the panel's text changes. */
   const panelHeight = isCompact ? 88 : 104;
   return { isWide, isCompact, panelHeight };

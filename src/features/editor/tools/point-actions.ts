@@ -47,4 +47,6 @@ export function confirmPoint(editor: Editor, key: string): void {
 export function removePoint(editor: Editor, key: string): void {
   editor.editPhoto((draft) => removeLandmark(draft, key));
   editor.updateState({ selectedKey: undefined, reviewKey: undefined, requestedKeys: [] });
+  const wasEstimate = !findLandmark(editor.photo.landmarks, key)?.confirmed;
+  if (wasEstimate) reviewNextEstimate(editor, key);
 }

@@ -63,7 +63,7 @@ function PointsSummary({ editor }: EditorProps) {
     if (estimateCount > 0) return "Results read “estimated” until you check them.";
     return groups.length > 0
       ? "Add optional points to measure more."
-      : "Drag a point to adjust it, or tap it to nudge or remove it.";
+      : "Drag a point, or tap it to nudge or remove it.";
   }
 
   return (
