@@ -44,13 +44,6 @@ export function getSceneBounds(...scenes: Scene[]): Rect {
   return getDrawingBounds([...outlines, ...propPaths], MARGIN_CM);
 }
 
-/** Grows `bounds` until width / height equals `aspectRatio`, adding more wall than floor. */
-export function growToAspectRatio(bounds: Rect, aspectRatio: number): Rect {
-  const w = Math.max(bounds.w, bounds.h * aspectRatio);
-  const h = w / aspectRatio;
-  return { x: bounds.x - (w - bounds.w) / 2, y: bounds.y - (h - bounds.h) / 3, w, h };
-}
-
 export function drawScene(scene: Scene, frame: Rect, palette: Palette): Drawing {
   const { pose, props = [], arrows = [], hasShirt = true } = scene;
   const drawProps = (selectedProps: readonly SceneProp[]) =>

@@ -29,3 +29,10 @@ export function toPathData({ points, fill }: DrawingPath): string {
   const pairs = points.map(({ x, y }) => `${roundCoordinate(x)} ${roundCoordinate(-y)}`);
   return `M${pairs.join("L")}${fill ? "Z" : ""}`;
 }
+
+/** Grows `bounds` until width / height equals `aspectRatio`, adding more wall than floor. */
+export function growToAspectRatio(bounds: Rect, aspectRatio: number): Rect {
+  const w = Math.max(bounds.w, bounds.h * aspectRatio);
+  const h = w / aspectRatio;
+  return { x: bounds.x - (w - bounds.w) / 2, y: bounds.y - (h - bounds.h) / 3, w, h };
+}

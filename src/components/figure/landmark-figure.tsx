@@ -66,6 +66,7 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
   const frame = activePoint && !onPressLandmark ? getCloseUpFrame(activePoint) : wholeFrame;
   const cmPerPx = frame.h / height;
   const markerRadius = clamp(height / 110, 2.5, 5) * cmPerPx;
+  const ringRadius = markerRadius + 8 * cmPerPx;
   const facesViewer = view === "bend" ? cameraEnd === "head" : view !== "back";
 
   function handleRelease({ nativeEvent }: GestureResponderEvent) {
@@ -99,18 +100,14 @@ export function LandmarkFigure(props: LandmarkFigureProps) {
             ))}
           </G>
           {activePoint && (
-            <G stroke={MARKER_COLORS.active} strokeWidth={2 * cmPerPx}>
+            <G transform={`translate(${activePoint.x} ${-activePoint.y})`} fill="none">
+              <Circle r={ringRadius} stroke={MARKER_COLORS.inactive} strokeWidth={4 * cmPerPx} />
+              <Circle r={ringRadius} stroke={MARKER_COLORS.active} strokeWidth={2 * cmPerPx} />
               <Circle
-                cx={activePoint.x}
-                cy={-activePoint.y}
-                r={markerRadius}
+                r={1.2 * markerRadius}
                 fill={showsStickers ? STICKER_COLOR : MARKER_COLORS.active}
-              />
-              <Circle
-                cx={activePoint.x}
-                cy={-activePoint.y}
-                r={markerRadius + 8 * cmPerPx}
-                fill="none"
+                stroke={MARKER_COLORS.inactive}
+                strokeWidth={cmPerPx}
               />
             </G>
           )}

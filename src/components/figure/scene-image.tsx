@@ -2,7 +2,8 @@ import { Image } from "expo-image";
 import { useMemo } from "react";
 import { usePalette } from "../../theme/palette-provider";
 import { RADII } from "../../theme/tokens";
-import { drawScene, getSceneBounds, growToAspectRatio } from "./draw-scene";
+import { drawScene, getSceneBounds } from "./draw-scene";
+import { growToAspectRatio } from "./drawing";
 import { toSvgMarkup } from "./drawing-markup";
 import type { Scene } from "./scene";
 

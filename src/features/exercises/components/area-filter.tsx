@@ -13,5 +13,5 @@ interface AreaFilterProps {
 }
 
 export function AreaFilter(props: AreaFilterProps) {
-  return <ChipGroup label="Body area" layout="scroll" options={AREA_OPTIONS} {...props} />;
+  return <ChipGroup label="Body area" options={AREA_OPTIONS} {...props} />;
 }

@@ -1,4 +1,5 @@
-import { drawScene, growToAspectRatio } from "../../../components/figure/draw-scene";
+import { drawScene } from "../../../components/figure/draw-scene";
+import { growToAspectRatio } from "../../../components/figure/drawing";
 import { toSvgMarkup } from "../../../components/figure/drawing-markup";
 import { PALETTES } from "../../../theme/palettes";
 import { describeDose, type Illustration } from "./exercise";

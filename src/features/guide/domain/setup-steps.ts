@@ -88,5 +88,6 @@ export const STANCE_STEP: SetupStep = {
     "March a few steps on the spot, then stop with the kneecaps pointing forward.",
     "Let the arms hang and stand as you usually do. Do not straighten up for the photo.",
     "Make a quarter turn to your left after each photo: front, right side, back, left side.",
+    "If an arm hides the hip in a side view, bend the elbows and keep the shoulders still.",
   ],
 };

@@ -113,7 +113,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     ],
     dose: "2 sets of 12 each side",
     frequency: "3 days a week",
-    caution: "A low lift with a still trunk does more than a high one with a lean.",
+    caution: "Lift only as high as the trunk stays still. Stop if the outer hip hurts.",
     illustration: {
       start: {
         form: "front",
@@ -160,7 +160,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     ],
     dose: "2 sets of 12 each side",
     frequency: "3 days a week",
-    caution: "Exercise improves control; it does not change the shape of the bones.",
+    caution: "Stop if the groin pulls sharply. No exercise changes the shape of the bones.",
     illustration: {
       start: {
         form: "front",
