@@ -5,7 +5,7 @@ import { Column, LAYOUT, Row } from "../../../components/layout";
 import { Text } from "../../../components/text";
 import { useFileUri } from "../../../components/use-file-uri";
 import type { Photo } from "../../../core/model/photo";
-import { SPACING } from "../../../theme/tokens";
+import { SIZES, SPACING } from "../../../theme/tokens";
 import type { PointMove } from "../domain/canvas-points";
 import { getEdgeLabels } from "../domain/orientation";
 import { useEditorLayout } from "../hooks/use-editor-layout";
@@ -108,5 +108,11 @@ const styles = StyleSheet.create({
   narrowPanel: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: PANEL_PADDING },
   grow: { flexGrow: 1 },
   edgeLabels: { padding: SPACING.xs },
-  notice: { position: "absolute", bottom: SPACING.xs, left: SPACING.xs, right: SPACING.xs },
+  notice: {
+    position: "absolute",
+    bottom: SPACING.xs,
+    left: SIZES.touchTarget + SPACING.sm,
+    right: SPACING.xs,
+    pointerEvents: "box-none",
+  },
 });
