@@ -5,8 +5,12 @@ import { createDevBilling } from "./billing";
 
 async function startDevApp(): Promise<void> {
   const query = new URLSearchParams(location.search);
+
   // These parameters apply to this launch only, so a reload must not repeat them.
-  if (query.has("billing") || query.has("demo")) history.replaceState(null, "", location.pathname);
+  const url = new URL(location.href);
+  url.searchParams.delete("billing");
+  url.searchParams.delete("demo");
+  history.replaceState(history.state, "", url);
 
   const device = createDevice();
   if (query.has("demo")) await (await import("./demo/load-demo")).loadDemo(device);

@@ -1,6 +1,7 @@
 import type { Photo } from "../model/photo";
 import { findSlotPhoto, type Session } from "../model/session";
 import { evaluateMeasure } from "./engine";
+import { listSideWarnings } from "./side-warnings";
 import { listMissingLandmarks, listSlots } from "./slots";
 import type { Measure, MeasuredFrame, MeasureResult, PhotoSlot } from "./types";
 
@@ -13,6 +14,7 @@ export interface SlotResults {
   readonly notAssessed: readonly Measure[];
   /** Required landmarks that `photo` lacks; empty without a photo. */
   readonly missingLandmarks: readonly string[];
+  readonly hasSideWarning: boolean;
 }
 
 /** Evaluates every measure of `slot` that has a value. */
@@ -32,7 +34,9 @@ export function findNeutralPhoto(session: Session, slot: PhotoSlot): Photo | und
 export function evaluateSession(session: Session): SlotResults[] {
   return listSlots(session.steps).map((slot) => {
     const photo = findSlotPhoto(session, slot.id);
-    const results = photo ? evaluateSlot(slot, photo, findNeutralPhoto(session, slot)) : [];
+    const hasSideWarning = photo !== undefined && listSideWarnings(photo, slot).length > 0;
+    const results =
+      photo && !hasSideWarning ? evaluateSlot(slot, photo, findNeutralPhoto(session, slot)) : [];
     return {
       slot,
       photo,
@@ -41,16 +45,19 @@ export function evaluateSession(session: Session): SlotResults[] {
         (measure) => !results.some((result) => result.measure === measure),
       ),
       missingLandmarks: photo ? listMissingLandmarks(slot, photo.landmarks) : [],
+      hasSideWarning,
     };
   });
 }
 
-/** True when `session` has a photo or a finished video, and no photo lacks a required landmark. */
+/** True when `session` has a photo or a finished video, and every photo is fully marked. */
 export function canCompleteSession(session: Session): boolean {
   const hasContent =
     session.photos.length > 0 || session.videos.some((video) => video.status === "complete");
   return (
     hasContent &&
-    evaluateSession(session).every(({ missingLandmarks }) => missingLandmarks.length === 0)
+    evaluateSession(session).every(
+      ({ missingLandmarks, hasSideWarning }) => missingLandmarks.length === 0 && !hasSideWarning,
+    )
   );
 }

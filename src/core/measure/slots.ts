@@ -1,4 +1,4 @@
-import type { Landmark } from "../model/photo";
+import type { Landmark, Photo } from "../model/photo";
 import type { Step } from "../model/step";
 import { MOTION_STICKERS, VIEW_STICKERS } from "./landmark-catalog";
 import { findLandmark } from "./landmarks";
@@ -42,6 +42,11 @@ export function findSlot(steps: readonly Step[], slotId: string): PhotoSlot | un
 export function listSlotLandmarks(slot: PhotoSlot): string[] {
   const optionalKeys = slot.optionalGroups.flatMap((group) => group.landmarks);
   return [...new Set([...slot.requiredLandmarks, ...optionalKeys])];
+}
+
+/** The placed landmarks that `slot` uses. A photo may hold others, from automatic placement. */
+export function listVisibleLandmarks(photo: Photo, slot: PhotoSlot): Landmark[] {
+  return listSlotLandmarks(slot).flatMap((key) => findLandmark(photo.landmarks, key) ?? []);
 }
 
 /** The landmarks of `slot` on which green markers are expected. */

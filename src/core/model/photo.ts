@@ -49,6 +49,8 @@ export const photoSchema = z.object({
   landmarks: z.array(landmarkSchema),
   /** How the landmarks were placed; manual after a fallback. Absent until that is decided. */
   mode: modeSchema.optional(),
+  /** The results of `listSideWarnings` that the user chose to ignore. */
+  dismissedWarnings: z.array(z.string()).optional(),
   markers: z.array(markerSchema),
   /** True once face detection and the mode's automatic placement have run or been cancelled. */
   placementDone: z.boolean(),

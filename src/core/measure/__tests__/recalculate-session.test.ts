@@ -34,3 +34,19 @@ test("a session that loses a required landmark becomes a draft", () => {
     "draft",
   );
 });
+
+describe("with left and right swapped", () => {
+  const points = { acromion_L: BEND_POINTS.acromion_R, acromion_R: BEND_POINTS.acromion_L };
+
+  test("a session is a draft without metrics", () => {
+    expect(recalculateBendTest([buildPhoto("bend", points)])).toMatchObject({
+      status: "draft",
+      metrics: [],
+    });
+  });
+
+  test("a session is complete once the user dismisses the warning", () => {
+    const photo = buildPhoto("bend", points, { dismissedWarnings: ["acromion"] });
+    expect(recalculateBendTest([photo]).status).toBe("complete");
+  });
+});

@@ -1,11 +1,10 @@
-import { useState } from "react";
 import { getLandmarkName } from "../../../core/measure/landmarks";
+import { FACING_WARNING, listSideWarnings } from "../../../core/measure/side-warnings";
 import { findSlot, listMissingLandmarks } from "../../../core/measure/slots";
 import type { Session } from "../../../core/model/session";
 import { getNextRoute, type SessionRoute } from "../../sessions/domain/session-tasks";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
 import { listEstimatedLandmarks } from "../domain/landmark-edits";
-import { isFacingReversed, listSwappedPairs } from "../domain/orientation";
 import { getPointPrompt, type PointPrompt } from "../domain/point-prompt";
 import { confirmPoint, endReview, removePoint, requestPoints } from "../tools/point-actions";
 import type { EditorProps } from "../tools/types";
@@ -78,18 +77,18 @@ function FlowBar({ editor, isPlacing }: EditorProps & { readonly isPlacing: bool
 /** The bottom bar. A suspected left-right mix-up replaces the way onward until it is settled. */
 export function EditorActions({ editor }: EditorProps) {
   const { photo, slot, state } = editor;
-  const [keptBaseKeys, setKeptBaseKeys] = useState<readonly string[]>([]);
-  const [isFacingKept, setIsFacingKept] = useState(false);
+  const warnings = listSideWarnings(photo, slot);
 
-  const swappedBaseKeys = listSwappedPairs(photo, slot).filter(
-    (key) => !keptBaseKeys.includes(key),
-  );
-  if (swappedBaseKeys.length > 0) {
-    const keepSides = () => setKeptBaseKeys([...keptBaseKeys, ...swappedBaseKeys]);
-    return <SwappedSidesBar editor={editor} baseKeys={swappedBaseKeys} onDismiss={keepSides} />;
+  function dismissWarnings() {
+    editor.editPhoto((draft) => {
+      draft.dismissedWarnings = [...(photo.dismissedWarnings ?? []), ...warnings];
+    });
   }
-  if (!isFacingKept && isFacingReversed(photo, slot)) {
-    return <ReversedFacingBar editor={editor} onDismiss={() => setIsFacingKept(true)} />;
+
+  if (warnings.includes(FACING_WARNING))
+    return <ReversedFacingBar editor={editor} onDismiss={dismissWarnings} />;
+  if (warnings.length > 0) {
+    return <SwappedSidesBar editor={editor} baseKeys={warnings} onDismiss={dismissWarnings} />;
   }
   const prompt = state.toolId === "points" ? getPointPrompt(photo, slot, state) : undefined;
   if (prompt && prompt.action !== "place") return <ReviewBar editor={editor} prompt={prompt} />;

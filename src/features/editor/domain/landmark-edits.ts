@@ -1,6 +1,6 @@
 import { findNearest, getDistance } from "../../../core/measure/geometry";
 import { findLandmark } from "../../../core/measure/landmarks";
-import { listSlotLandmarks } from "../../../core/measure/slots";
+import { listVisibleLandmarks } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Landmark, Marker, Photo } from "../../../core/model/photo";
 import type { Point } from "../../../core/model/primitives";
@@ -9,11 +9,6 @@ import type { Point } from "../../../core/model/primitives";
 const SNAP_DISTANCE = 12;
 
 const getSnapTarget = ({ x, y, base }: Marker): Point => base ?? { x, y };
-
-/** The placed landmarks that `slot` uses, in placement order. */
-export function listVisibleLandmarks(photo: Photo, slot: PhotoSlot): Landmark[] {
-  return listSlotLandmarks(slot).flatMap((key) => findLandmark(photo.landmarks, key) ?? []);
-}
 
 export function listEstimatedLandmarks(photo: Photo, slot: PhotoSlot): Landmark[] {
   return listVisibleLandmarks(photo, slot).filter(({ confirmed }) => !confirmed);

@@ -1,59 +1,15 @@
 import { isSideView, toBodyFrame } from "../../../core/measure/body-frame";
 import { toPairKeys } from "../../../core/measure/landmark-catalog";
 import {
-  createPointLookup,
   findLandmark,
   getOppositeSide,
   parseLandmarkKey,
   toSideKey,
 } from "../../../core/measure/landmarks";
+import { listSidedBaseKeys, listSwappedPairs } from "../../../core/measure/side-warnings";
 import { listSlotLandmarks } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
-import { listVisibleLandmarks } from "./landmark-edits";
-
-/** Arms can cross the midline, so their order says nothing about a mix-up. */
-const CROSSING_BASE_KEYS = ["elbow", "wrist"];
-
-/** In anyone who stands upright, the second landmark lies in front of the first. */
-const BACK_TO_FRONT_PAIRS = [
-  ["tragus", "canthus"],
-  ["C7", "tragus"],
-  ["psis", "asis"],
-  ["heel", "toe"],
-] as const;
-
-/** The distance from `fromKey` to `toKey` along the body frame's x axis; NaN if one is missing. */
-function getBodyOffset(photo: Photo, fromKey: string, toKey: string): number {
-  const getPoint = createPointLookup(photo.landmarks);
-  return toBodyFrame(getPoint(toKey), photo).x - toBodyFrame(getPoint(fromKey), photo).x;
-}
-
-/** The keys, without their side suffix, of every left or right landmark of `photo`. */
-function listSidedBaseKeys({ landmarks }: Pick<Photo, "landmarks">): string[] {
-  const sidedKeys = landmarks.map(({ key }) => parseLandmarkKey(key)).filter(({ side }) => side);
-  return [...new Set(sidedKeys.map(({ baseKey }) => baseKey))];
-}
-
-/** The base keys of the pairs whose left landmark lies on the subject's right. */
-export function listSwappedPairs(photo: Photo, slot: PhotoSlot): string[] {
-  if (photo.view === "custom" || isSideView(photo.view)) return [];
-  return listSidedBaseKeys({ landmarks: listVisibleLandmarks(photo, slot) }).filter(
-    (baseKey) =>
-      !CROSSING_BASE_KEYS.includes(baseKey) &&
-      getBodyOffset(photo, toSideKey(baseKey, "left"), toSideKey(baseKey, "right")) < 0,
-  );
-}
-
-/** True when the landmarks of an upright side view imply that the other side faces the camera. */
-export function isFacingReversed(photo: Photo, slot: PhotoSlot): boolean {
-  if (!isSideView(photo.view) || slot.phase === "end") return false;
-  const visiblePhoto = { ...photo, landmarks: listVisibleLandmarks(photo, slot) };
-  const offsets = BACK_TO_FRONT_PAIRS.map(([backKey, frontKey]) =>
-    getBodyOffset(visiblePhoto, backKey, frontKey),
-  );
-  return offsets.filter(Number.isFinite).reduce((sum, offset) => sum + offset, 0) < 0;
-}
 
 /** Exchanges left and right in the landmarks named by `baseKeys`. Mutates an immer draft. */
 export function swapSides(photo: Photo, baseKeys: readonly string[]): void {

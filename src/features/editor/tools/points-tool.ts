@@ -7,6 +7,7 @@ import {
   getMeasureTitle,
 } from "../../../core/measure/format";
 import { evaluateSlot, findNeutralPhoto } from "../../../core/measure/session-results";
+import { listVisibleLandmarks } from "../../../core/measure/slots";
 import type { MeasureResult } from "../../../core/measure/types";
 import type { Point } from "../../../core/model/primitives";
 import { toLandmarkPoint } from "../domain/canvas-points";
@@ -18,7 +19,6 @@ import {
 import {
   isOnMarker,
   listUnmatchedMarkers,
-  listVisibleLandmarks,
   setLandmark,
   snapToMarker,
 } from "../domain/landmark-edits";

@@ -1,3 +1,4 @@
+import { listSideWarnings } from "../../../core/measure/side-warnings";
 import { listMissingLandmarks, listSlots } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import { findSlotPhoto, type Session } from "../../../core/model/session";
@@ -31,7 +32,9 @@ function createPhotoTask(session: Session, step: Step, slot: PhotoSlot): Session
     };
   }
   const isMarked =
-    photo.landmarks.length > 0 && listMissingLandmarks(slot, photo.landmarks).length === 0;
+    photo.landmarks.length > 0 &&
+    listMissingLandmarks(slot, photo.landmarks).length === 0 &&
+    listSideWarnings(photo, slot).length === 0;
   return {
     id: slot.id,
     stepId: step.id,

@@ -1,8 +1,9 @@
 import { produce } from "immer";
 import { buildPhoto } from "../../../../../test/support/builders";
 import { readSampleTruth } from "../../../../../test/support/samples";
+import { isFacingReversed, listSwappedPairs } from "../../../../core/measure/side-warnings";
 import { findSlot } from "../../../../core/measure/slots";
-import { getEdgeLabels, isFacingReversed, listSwappedPairs, switchCameraEnd } from "../orientation";
+import { getEdgeLabels, switchCameraEnd } from "../orientation";
 
 const getSlot = (view) => findSlot([{ testType: "view_analysis" }, { testType: "bend" }], view);
 
