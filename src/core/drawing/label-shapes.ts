@@ -11,6 +11,8 @@ import { wrapText } from "./text-wrap";
 export interface PhotoLabel {
   readonly title: string;
   readonly value: string;
+  /** The sign of `value` in words. */
+  readonly direction?: string;
   readonly color: string;
   /** The points at which the label's leader line may end. */
   readonly anchors: readonly Point[];
@@ -19,28 +21,31 @@ export interface PhotoLabel {
 export const MAX_LABEL_WIDTH = 92;
 
 const PADDING = 6;
-const TITLE_LINE_HEIGHT = 12;
-const VALUE_LINE_HEIGHT = 16;
-const TITLE_FONT = { font: "body", fontSize: 11.5 } as const;
-const VALUE_FONT = { font: "display", fontSize: 13 } as const;
+const TOP_PADDING = 2;
+const TEXT_STYLE = {
+  font: "body",
+  fontSize: 11.5,
+  lineHeight: 12,
+  color: OVERLAY_COLORS.reference,
+} as const;
+const VALUE_STYLE = { font: "display", fontSize: 13, lineHeight: 15 } as const;
 
 /** Draws a label with its top-left corner at the origin. */
-function drawLabel({ title, value, color, anchors }: PhotoLabel) {
-  const titleLines = wrapText(title, TITLE_FONT, MAX_LABEL_WIDTH - 2 * PADDING);
-  const createLine = (text: string, y: number) =>
-    ({ kind: "text", anchor: "start", text, position: { x: PADDING, y: y + 2 } }) as const;
-  const textHeight = titleLines.length * TITLE_LINE_HEIGHT + VALUE_LINE_HEIGHT;
-  const texts: TextShape[] = [
-    ...titleLines.map((line, index) => ({
-      ...createLine(line, (index + 1) * TITLE_LINE_HEIGHT),
-      ...TITLE_FONT,
-      color: OVERLAY_COLORS.reference,
-    })),
-    { ...createLine(value, textHeight), ...VALUE_FONT, color },
+function drawLabel({ title, value, direction, color, anchors }: PhotoLabel) {
+  const titleLines = wrapText(title, TEXT_STYLE, MAX_LABEL_WIDTH - 2 * PADDING);
+  const lines = [
+    ...titleLines.map((text) => ({ ...TEXT_STYLE, text })),
+    { ...VALUE_STYLE, text: value, color },
+    ...(direction ? [{ ...TEXT_STYLE, text: direction, color }] : []),
   ];
+  let baselineY = TOP_PADDING;
+  const texts = lines.map(({ lineHeight, ...line }): TextShape => {
+    baselineY += lineHeight;
+    return { ...line, kind: "text", anchor: "start", position: { x: PADDING, y: baselineY } };
+  });
   const size = {
     width: Math.max(...texts.map((shape) => measureText(shape.text, shape))) + 2 * PADDING,
-    height: textHeight + PADDING + 2,
+    height: baselineY + PADDING,
   };
   const background: Shape = {
     kind: "rect",

@@ -2,6 +2,7 @@ import { clamp, roundTo } from "../measure/geometry";
 import type { Measure, Range } from "../measure/types";
 import type { Drawing } from "./drawing";
 import type { Shape, TextShape } from "./shapes";
+import { computeTickStep } from "./tick-step";
 
 export interface ScaleColors {
   readonly normalBand: string;
@@ -33,9 +34,7 @@ const TRACK_INSET = 10;
 
 /** Lists round values in `range`, a step of 1, 2 or 5 times a power of ten apart. */
 export function listScaleTicks([min, max]: Range): number[] {
-  const minStep = (max - min) / MAX_TICK_INTERVAL_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const step = ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
+  const step = computeTickStep((max - min) / MAX_TICK_INTERVAL_COUNT);
   const firstIndex = Math.ceil(min / step);
   const length = Math.floor(max / step) - firstIndex + 1;
   return Array.from({ length }, (_, index) => roundTo((firstIndex + index) * step, 3));

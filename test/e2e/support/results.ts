@@ -2,16 +2,22 @@ import { storeSampleSession, storeSubject } from "../../support/builders";
 import { seedStorage } from "./browser-storage";
 
 /**
- * Opens the results of a session of sample photos, and returns the session. `subject` and
- * `settings` override their defaults; other `options` go to `storeSampleSession`.
+ * Opens the results of a session of sample photos. `subject` and `settings` override their defaults,
+ * `photoBytes` replaces every photo's file, and other `options` go to `storeSampleSession`.
  */
-export async function openResults(page, { subject, settings = {}, query = "", ...options } = {}) {
-  const session = await seedStorage(page, async (services) => {
+export async function openResults(
+  page,
+  { subject, settings = {}, photoBytes, query = "", ...options } = {},
+) {
+  const sessionId = await seedStorage(page, async (services) => {
     await services.storage.settings.update(settings);
-    return storeSampleSession(services, (await storeSubject(services, subject)).id, options);
+    const { id: subjectId } = await storeSubject(services, subject);
+    const { id, photos } = await storeSampleSession(services, subjectId, options);
+    if (photoBytes)
+      await Promise.all(photos.map(({ uri }) => services.device.files.write(uri, photoBytes)));
+    return id;
   });
-  await page.goto(`/sessions/${session.id}${query}`);
-  return session;
+  await page.goto(`/sessions/${sessionId}${query}`);
 }
 
 export function getSummary(page) {

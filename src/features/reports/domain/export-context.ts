@@ -1,4 +1,5 @@
 import { getExportMasks, renderMaskedPicture } from "../../../core/device/pictures/masked-picture";
+import type { Device } from "../../../core/device/types";
 import type { Photo } from "../../../core/model/photo";
 import type { UnitSystem } from "../../../core/model/settings";
 import type { AppServices } from "../../../core/services";
@@ -36,6 +37,23 @@ export class UndecidedMaskError extends Error {
   }
 }
 
+/** With branding, four photos of this size keep a report under 2 MB. */
+const MAX_PHOTO_BYTE_COUNT = 320_000;
+
+/** Aims under the limit, because a JPEG shrinks more slowly than its pixel count. */
+const SHRINK_MARGIN = 0.95;
+
+async function encodeMaskedPhoto(
+  device: Device,
+  photo: Photo,
+  maxSidePx: number,
+): Promise<Uint8Array> {
+  const { bytes, width, height } = await renderMaskedPicture(device, photo, maxSidePx);
+  if (bytes.length <= MAX_PHOTO_BYTE_COUNT) return bytes;
+  const scale = SHRINK_MARGIN * Math.sqrt(MAX_PHOTO_BYTE_COUNT / bytes.length);
+  return encodeMaskedPhoto(device, photo, Math.max(width, height) * scale);
+}
+
 export async function createExportContext(services: AppServices): Promise<ExportContext> {
   const { device, storage } = services;
   const settings = getSettings();
@@ -50,7 +68,7 @@ export async function createExportContext(services: AppServices): Promise<Export
       if (!storedPhoto?.uri) return undefined;
       const photo = await ensureFacesDetected(services, sessionId, storedPhoto);
       if (!getExportMasks(photo)) throw new UndecidedMaskError(sessionId, photo);
-      return toDataUri((await renderMaskedPicture(device, photo, maxSidePx)).bytes);
+      return toDataUri(await encodeMaskedPhoto(device, photo, maxSidePx));
     },
   };
 }

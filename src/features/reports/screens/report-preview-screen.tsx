@@ -11,6 +11,7 @@ import { Notice } from "../../../components/notice";
 import { CONTENT_STYLE, Screen } from "../../../components/screen";
 import { Spinner } from "../../../components/spinner";
 import type { Drawing } from "../../../core/drawing/drawing";
+import { canCompleteSession } from "../../../core/measure/session-results";
 import type { Session } from "../../../core/model/session";
 import type { Subject } from "../../../core/model/subject";
 import { formatCount } from "../../../core/text/numbers";
@@ -73,7 +74,7 @@ function ReportPreview({
 
   const exportPdf = (destination: ExportDestination) =>
     exporter.exportPdf(destination, (context) => buildReportDocument(context, session, subject));
-  const disabled = !pages || exporter.isRunning;
+  const disabled = !pages || !canCompleteSession(session) || exporter.isRunning;
 
   const headerActions = (
     <>

@@ -56,12 +56,11 @@ function createWarningBlock({ action, urgency, signs }: WarningSignGroup): Block
   ]);
 }
 
-/** The exercise handout. It starts a page, so that it can be handed over by itself. */
 export function listHandoutBlocks(exerciseIds: readonly string[]): Block[] {
   const entries = listHandoutEntries(exerciseIds);
   if (entries.length === 0) return [];
   return [
-    { ...createHeadingBlock("Your exercises"), startsPage: true },
+    createHeadingBlock("Your exercises"),
     ...entries.map(createExerciseBlock),
     createHeadingBlock("When to stop"),
     stackBlocks(WARNING_SIGNS.map(createWarningBlock)),

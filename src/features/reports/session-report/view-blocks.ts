@@ -18,9 +18,6 @@ const MAX_MEASURE_GAP = 18;
 const PAGE_RESERVE = 80;
 const HALF_PAGE_RESERVE = 36;
 
-/** Keeps a four-view report under 2 MB. */
-const MAX_PHOTO_SIDE_PX = 1500;
-
 /** 216 dots per inch. */
 const PIXELS_PER_POINT = 3;
 
@@ -34,11 +31,7 @@ async function createPhotoBlock(
   const frame = { width: size.width / scale, height: size.height / scale };
   const { imageRect, shapes } = annotatePhoto(view, frame);
   const printedSidePx = Math.max(imageRect.w, imageRect.h) * scale * PIXELS_PER_POINT;
-  const uri = await context.loadMaskedPhoto(
-    sessionId,
-    view.photo.id,
-    Math.min(printedSidePx, MAX_PHOTO_SIDE_PX),
-  );
+  const uri = await context.loadMaskedPhoto(sessionId, view.photo.id, printedSidePx);
 
   const clip = toRect(frame);
   const elements: DrawingElement[] = [{ kind: "rect", ...clip, color: PAPER_PALETTE.field }];

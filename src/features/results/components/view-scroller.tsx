@@ -1,20 +1,11 @@
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ChipGroup, type ChipOption } from "../../../components/chips";
 import { Column } from "../../../components/layout";
 import { CONTENT_STYLE } from "../../../components/screen";
 import { usePalette } from "../../../theme/palette-provider";
 import { SIZES, SPACING } from "../../../theme/tokens";
+import { SlotPicker } from "../../sessions/components/slot-picker";
 import { hasPhoto, type ReportView } from "../domain/report-view";
-
-const MAX_SEGMENT_COUNT = 4;
-
-function toChipOption({ slot }: ReportView): ChipOption<string> {
-  return {
-    value: slot.id,
-    label: slot.title.replace(/^(Front|Back|Left|Right) (view|side)$/, "$1"),
-  };
-}
 
 function findInitialView(views: readonly ReportView[]): ReportView | undefined {
   return views.find(({ measures }) => measures.length > 0) ?? views.find(hasPhoto);
@@ -61,17 +52,11 @@ export function ViewScroller({ views, overview, renderView, children }: ViewScro
         {overview}
       </Column>
       <View style={{ backgroundColor: page }}>
-        {views.length > 1 && (
+        {view && views.length > 1 && (
           <View style={styles.padded}>
-            <ChipGroup
-              label="View"
-              layout={
-                views.length > MAX_SEGMENT_COUNT || views.some(({ slot }) => slot.movement)
-                  ? "scroll"
-                  : "segmented"
-              }
-              options={views.map(toChipOption)}
-              value={view?.slot.id}
+            <SlotPicker
+              slots={views.map(({ slot }) => slot)}
+              slotId={view.slot.id}
               onChange={selectView}
             />
           </View>

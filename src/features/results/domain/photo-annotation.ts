@@ -13,6 +13,7 @@ import {
 } from "../../../core/drawing/measure-shapes";
 import { OVERLAY_COLORS } from "../../../core/drawing/overlay-colors";
 import type { Shape } from "../../../core/drawing/shapes";
+import { describeDirection } from "../../../core/measure/format";
 import { getMidpoint } from "../../../core/measure/geometry";
 import { createPointLookup } from "../../../core/measure/landmarks";
 import type { MeasureOverlay } from "../../../core/measure/types";
@@ -74,6 +75,7 @@ function createMeasureLabel(
   return {
     title: status.estimated ? `${title} (estimated)` : title,
     value: valueText,
+    direction: describeDirection(result),
     color: getResultColor(status),
     anchors: listLabelAnchors(result.measure.overlay, photo),
   };

@@ -60,11 +60,14 @@ function createProportionStatus({ flag, value, estimated }: MeasureResult): Resu
 
 function describeRange(result: MeasureResult, isProportion: boolean): string | undefined {
   const { grading } = result;
-  const { bands, unit } = (grading ?? result).measure;
+  const { bands, unit, directions } = (grading ?? result).measure;
   if (!bands) return undefined;
+  // Values are shown without their sign, so a range that is not centred on 0 needs its direction.
+  const [min, max] = bands.normal;
+  const direction = directions && min !== -max ? ` ${directions.positive}` : "";
   const sentences = [
     grading && `${grading.measure.name}: ${formatResultValue(grading)}`,
-    `${isProportion ? "Golden band" : "Normal"}: ${formatRange(bands.normal, unit)}`,
+    `${isProportion ? "Golden band" : "Normal"}: ${formatRange(bands.normal, unit)}${direction}`,
   ];
   return sentences.filter(Boolean).join(". ");
 }

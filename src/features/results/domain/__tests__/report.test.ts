@@ -61,6 +61,14 @@ describe("summary", () => {
   });
 });
 
+test("a one-sided range names its direction, since the value has no sign", () => {
+  // atan(17.5 / 200) = 5.0°, with the front of the pelvis higher.
+  const photo = buildPhoto("right", { psis: [500, 900], asis: [700, 882.5] });
+  expect(buildReport("view_analysis", [photo]).views[1].measures).toMatchObject([
+    { valueText: "5.0°", detailText: "tipped back", rangeText: "Normal: 0° to 23° tipped forward" },
+  ]);
+});
+
 describe("golden ratio", () => {
   const buildGoldenReport = (navelHeight) =>
     buildReport("golden_ratio", [
