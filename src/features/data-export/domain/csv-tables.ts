@@ -4,6 +4,9 @@ import { getLandmarkName, isCustomKey } from "../../../core/measure/landmarks";
 import { isAngleMetricKey } from "../../../core/measure/measures/survey-angles";
 import { evaluateSession } from "../../../core/measure/session-results";
 import type { Measure } from "../../../core/measure/types";
+import type { VideoAnalysis } from "../../../core/model/video-analysis";
+import { formatDate } from "../../../core/text/dates";
+import { UserFacingError } from "../../../core/text/user-facing-error";
 import { readAngleSeries } from "../../video/domain/track-file";
 import type { CsvValue } from "./csv-format";
 import {
@@ -113,11 +116,19 @@ export const LANDMARKS_TABLE = defineTable({
   },
 });
 
-async function readSampleRows({ session, files }: SessionSource) {
-  const completeVideos = session.videos.filter(({ status }) => status === "complete");
+function readVideoSeries({ session, subject, files }: SessionSource, video: VideoAnalysis) {
+  return readAngleSeries(files, video).catch(() => {
+    throw new UserFacingError(
+      `The video of ${subject.name} from ${formatDate(session.date)} cannot be read. Delete it, or leave out the video angles.`,
+    );
+  });
+}
+
+async function readSampleRows(source: SessionSource) {
+  const completeVideos = source.session.videos.filter(({ status }) => status === "complete");
   const rowsByVideo = await Promise.all(
     completeVideos.map(async (video) =>
-      (await readAngleSeries(files, video)).flatMap(({ measure, runs }) =>
+      (await readVideoSeries(source, video)).flatMap(({ measure, runs }) =>
         runs.flat().map((sample) => ({ video, measure, sample })),
       ),
     ),

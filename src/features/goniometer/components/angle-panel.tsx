@@ -10,6 +10,7 @@ import { formatResultValue } from "../../../core/measure/format";
 import { isReferenceKey, REFERENCE_NAMES } from "../../../core/measure/measures/survey-angles";
 import type { Photo } from "../../../core/model/photo";
 import type { SurveyAngle } from "../../../core/model/survey";
+import { useIsWide } from "../../../theme/use-is-wide";
 import { evaluateAngle } from "../domain/angle-edits";
 import type { GoniometerControl } from "../hooks/use-goniometer";
 import { RenameDialog } from "./rename-dialog";
@@ -47,6 +48,7 @@ interface AnglePanelProps {
 
 export function AnglePanel({ photo, control, onReferenceChosen }: AnglePanelProps) {
   const { angles, activeAngle } = control;
+  const isWide = useIsWide();
   const [isRenaming, setIsRenaming] = useState(false);
   const kind = isReferenceKey(activeAngle.p2) ? activeAngle.p2 : THREE_POINTS;
   // The newest comes first, so that it is in view without scrolling.
@@ -77,11 +79,11 @@ export function AnglePanel({ photo, control, onReferenceChosen }: AnglePanelProp
         value={kind}
         onChange={changeKind}
       />
-      <Row gap="sm">
+      <Row gap="sm" align="flex-start">
         <Column fill>
           <ChipGroup
             label="Angle"
-            layout="scroll"
+            layout={isWide ? "wrap" : "scroll"}
             options={angleOptions}
             value={activeAngle.id}
             onChange={control.selectAngle}

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { collapseWhitespace, toSearchKey } from "../../../core/text/strings";
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 export function includesName(names: readonly string[], name: string): boolean {
   return names.some((otherName) => toSearchKey(otherName) === toSearchKey(name));

@@ -112,40 +112,51 @@ describe("a calibrated photo", () => {
   });
 });
 
-test("a video gives a row for each frame in which its angle has a value", async () => {
-  // Facing right, the shin hangs straight, is lost, and then points backward.
-  const frames = [{ malleolus: [300, 900] }, {}, { malleolus: [100, 700] }].map(
-    (points, index) => ({
-      t: index * 100,
-      landmarks: buildLandmarks({ trochanter: [300, 500], knee: [300, 700], ...points }),
-    }),
-  );
-  await services.device.files.write("frames.json", JSON.stringify({ frames, truncated: false }));
-  const video = {
-    id: "video",
-    stepId: "step",
-    status: "complete",
-    mode: "green",
-    view: "right",
-    widthPx: 720,
-    heightPx: 1280,
-    durationMs: 300,
-    startMs: 0,
-    endMs: 300,
-    fps: 10,
-    angleKeys: ["knee_flexion"],
-    surveyAngles: [],
-    framesUri: "frames.json",
-    rollDeg: 0,
-    maskEnabled: true,
-    resultMasked: false,
-  };
-  await storeSession({ step: "video", photos: [], videos: [video] });
+describe("a video", () => {
+  beforeEach(async () => {
+    // Facing right, the shin hangs straight, is lost, and then points backward.
+    const frames = [{ malleolus: [300, 900] }, {}, { malleolus: [100, 700] }].map(
+      (points, index) => ({
+        t: index * 100,
+        landmarks: buildLandmarks({ trochanter: [300, 500], knee: [300, 700], ...points }),
+      }),
+    );
+    await services.device.files.write("frames.json", JSON.stringify({ frames, truncated: false }));
+    const video = {
+      id: "video",
+      stepId: "step",
+      status: "complete",
+      mode: "green",
+      view: "right",
+      widthPx: 720,
+      heightPx: 1280,
+      durationMs: 300,
+      startMs: 0,
+      endMs: 300,
+      fps: 10,
+      angleKeys: ["knee_flexion"],
+      surveyAngles: [],
+      framesUri: "frames.json",
+      rollDeg: 0,
+      maskEnabled: true,
+      resultMasked: false,
+    };
+    await storeSession({ step: "video", photos: [], videos: [video] });
+  });
 
-  expect(await exportRows({ tables: [VIDEO_ANGLES_TABLE] })).toMatchObject([
-    { measure: "Knee flexion", frame: "1", time_s: "0", raw_angle_deg: "0", mode: "green" },
-    { measure: "Knee flexion", frame: "3", time_s: "0.2", raw_angle_deg: "90", mode: "green" },
-  ]);
+  test("gives a row for each frame in which its angle has a value", async () => {
+    expect(await exportRows({ tables: [VIDEO_ANGLES_TABLE] })).toMatchObject([
+      { measure: "Knee flexion", frame: "1", time_s: "0", raw_angle_deg: "0", mode: "green" },
+      { measure: "Knee flexion", frame: "3", time_s: "0.2", raw_angle_deg: "90", mode: "green" },
+    ]);
+  });
+
+  test("that cannot be read is named in the error", async () => {
+    await services.device.files.remove("frames.json");
+    await expect(exportFiles({ tables: [VIDEO_ANGLES_TABLE] })).rejects.toThrow(
+      "The video of Secret Å from 1 Mar 2024 cannot be read.",
+    );
+  });
 });
 
 describe("scope", () => {
