@@ -8,25 +8,34 @@ export async function decodePixels(image: string | Sharp): Promise<PixelBuffer> 
   return { data, width: info.width, height: info.height };
 }
 
+/** Fills `output` with `input` at `start`, `start + stride` and so on, where those are in range. */
+function sampleRow(input: Int32Array, output: Int32Array, start: number, stride: number): void {
+  const first = Math.max(0, Math.ceil(-start / stride));
+  const end = Math.min(output.length, Math.ceil((input.length - start) / stride));
+  if (stride === 1 && first < end) {
+    output.set(input.subarray(start + first, start + end), first);
+    return;
+  }
+  for (let index = first; index < end; index++) {
+    output[index] = input[(start + index * stride) | 0] as number;
+  }
+}
+
 /** A `PixelSource` over decoded pixels. It always resamples by nearest neighbour. */
 export function createMemorySource({ data, width, height }: PixelBuffer): PixelSource {
-  const input = new Uint32Array(data.buffer, data.byteOffset, width * height);
+  const input = new Int32Array(data.buffer, data.byteOffset, width * height);
   return {
     width,
     height,
     read(region, size = { width: region.w, height: region.h }) {
-      const output = new Uint32Array(size.width * size.height);
-      const columns = Int32Array.from({ length: size.width }, (_, column) =>
-        Math.floor(region.x + ((column + 0.5) * region.w) / size.width),
-      );
+      const output = new Int32Array(size.width * size.height);
+      const stride = region.w / size.width;
       for (let row = 0; row < size.height; row++) {
         const y = Math.floor(region.y + ((row + 0.5) * region.h) / size.height);
         if (y < 0 || y >= height) continue;
-        for (let column = 0; column < columns.length; column++) {
-          const x = columns[column] as number;
-          if (x >= 0 && x < width)
-            output[row * columns.length + column] = input[y * width + x] as number;
-        }
+        const inputRow = input.subarray(y * width, (y + 1) * width);
+        const outputRow = output.subarray(row * size.width, (row + 1) * size.width);
+        sampleRow(inputRow, outputRow, region.x + stride / 2, stride);
       }
       return { ...size, data: new Uint8Array(output.buffer) };
     },

@@ -5,7 +5,7 @@ import { getGreenness } from "./green-pixel";
 /** A spot ends where greenness falls to this share of its peak. */
 export const SPOT_EDGE_SHARE = 0.7;
 
-const NO_OWNER = -1;
+const NO_OWNER = 0;
 
 /** In pixels of the scanned buffer. */
 export interface Spot {
@@ -58,12 +58,13 @@ function fillSpot(
 ): Spot | undefined {
   const greenness = values[peakIndex] as number;
   const edgeValue = greenness * SPOT_EDGE_SHARE;
+  const ownerId = peakIndex + 1;
   const indices: number[] = [];
   let isFlank = false;
   function visitPixel(index: number): void {
-    if ((values[index] ?? 0) <= edgeValue || owners[index] === peakIndex) return;
+    if ((values[index] ?? 0) <= edgeValue || owners[index] === ownerId) return;
     if (owners[index] === NO_OWNER) {
-      owners[index] = peakIndex;
+      owners[index] = ownerId;
       indices.push(index);
     } else {
       isFlank = true;
@@ -96,7 +97,7 @@ function fillSpot(
 /** Lists the areas of `pixels` that are greener than their surroundings, greenest first. */
 export function findSpots(pixels: PixelBuffer): Spot[] {
   const map = mapGreenness(pixels);
-  const owners = new Int32Array(map.values.length).fill(NO_OWNER);
+  const owners = new Int32Array(map.values.length);
   return map.greenIndices
     .filter((index) => isLocalMaximum(map, index))
     .sort((a, b) => (map.values[b] as number) - (map.values[a] as number))

@@ -105,6 +105,26 @@ function matchToLayout(request: MatchRequest): Map<string, number> {
   return matches.size >= minMatchCount ? matches : new Map();
 }
 
+/**
+ * Open markers may mean that some estimates are far off. The layout then decides if it explains
+ * every marker, and otherwise vetoes each match that it contradicts.
+ */
+function checkAgainstLayout(matches: Map<string, number>, request: MatchRequest) {
+  const layoutMatches = [...matchToLayout(request)];
+  const agreedCount = layoutMatches.filter(([key, index]) => matches.get(key) === index).length;
+  const isSupported =
+    agreedCount >= layoutMatches.length / 2 ||
+    layoutMatches.length === MARKER_SITES[request.view].length;
+  if (isSupported && layoutMatches.length === request.markers.length) return new Map(layoutMatches);
+  return new Map(
+    [...matches].filter(([key, index]) =>
+      layoutMatches.every(
+        ([otherKey, otherIndex]) => (otherKey === key) === (otherIndex === index),
+      ),
+    ),
+  );
+}
+
 /** Maps landmark keys to indices of `markers`. A doubtful match is left out. */
 export function matchMarkers(request: MatchRequest): Map<string, number> {
   const pxPerCm = estimatePxPerCm(request);
@@ -114,13 +134,5 @@ export function matchMarkers(request: MatchRequest): Map<string, number> {
   const isComplete =
     matches.size === request.markers.length ||
     request.expectedKeys.every((key) => matches.has(key));
-  if (isComplete) return matches;
-
-  // One poor estimate leaves its marker open. The layout settles that if it explains every marker.
-  const layoutMatches = matchToLayout(request);
-  const isLayoutConsistent =
-    layoutMatches.size === request.markers.length &&
-    matches.size >= layoutMatches.size / 2 &&
-    [...matches].every(([key, index]) => layoutMatches.get(key) === index);
-  return isLayoutConsistent ? layoutMatches : matches;
+  return isComplete ? matches : checkAgainstLayout(matches, request);
 }

@@ -20,17 +20,34 @@ export interface GreenBlob extends Ellipse {
   readonly touchesEdge: boolean;
 }
 
-/** A scanline flood fill. Returns the outermost extent of each row, so holes count as filled. */
-function fillBlob({ data, width, height }: PixelBuffer, seed: Point, minGreenness: number) {
-  const visited = new Uint8Array(width * height);
-  function claimPixel(index: number): boolean {
-    if (visited[index] === 1) return false;
+interface FillState {
+  readonly data: PixelBuffer["data"];
+  readonly visited: Uint8Array;
+  readonly minGreenness: number;
+}
+
+/** Claims unvisited green pixels from `startIndex` towards `limitIndex`, and returns their count. */
+function claimRun(
+  { data, visited, minGreenness }: FillState,
+  startIndex: number,
+  limitIndex: number,
+): number {
+  const stride = limitIndex < startIndex ? -1 : 1;
+  let index = startIndex;
+  for (; index !== limitIndex && visited[index] === 0; index += stride) {
     visited[index] = 1;
     const offset = index * 4;
     const red = data[offset] as number;
-    return getGreenness(red, data[offset + 1] as number, data[offset + 2] as number) > minGreenness;
+    const green = data[offset + 1] as number;
+    if (getGreenness(red, green, data[offset + 2] as number) <= minGreenness) break;
   }
+  return Math.abs(index - startIndex);
+}
 
+/** A scanline flood fill. Returns the outermost extent of each row, so holes count as filled. */
+function fillBlob({ data, width, height }: PixelBuffer, seed: Point, minGreenness: number) {
+  const visited = new Uint8Array(width * height);
+  const state = { data, visited, minGreenness };
   const spansByRow = new Map<number, RowSpan>();
   let pixelCount = 0;
   const seedX = Math.floor(seed.x);
@@ -39,11 +56,10 @@ function fillBlob({ data, width, height }: PixelBuffer, seed: Point, minGreennes
     if (y < 0 || y >= height) continue;
     const rowIndex = y * width;
     for (let x = Math.max(0, scanStart); x < scanEnd && x < width; x++) {
-      if (visited[rowIndex + x] === 1 || !claimPixel(rowIndex + x)) continue;
-      let start = x;
-      let end = x + 1;
-      while (start > 0 && claimPixel(rowIndex + start - 1)) start--;
-      while (end < width && claimPixel(rowIndex + end)) end++;
+      if (visited[rowIndex + x] === 1) continue;
+      const end = x + claimRun(state, rowIndex + x, rowIndex + width);
+      if (end === x) continue;
+      const start = x - claimRun(state, rowIndex + x - 1, rowIndex - 1);
       x = end;
       pixelCount += end - start;
       pendingSpans.push({ y: y - 1, start, end }, { y: y + 1, start, end });

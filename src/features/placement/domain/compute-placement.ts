@@ -46,13 +46,15 @@ export function computePlacement(
     estimates,
     expectedKeys: request.stickerKeys,
   });
+  // While an expected marker is missing, the outline may be what is wrong, so none is dropped.
+  const isComplete = request.stickerKeys.every((key) => findLandmark(landmarks, key));
   return {
     landmarks: [
       ...landmarks,
       ...requestedEstimates.filter(({ key }) => !findLandmark(landmarks, key)),
     ],
     markers: markers
-      .filter((marker) => marker.key || !bodyMask || isNearBody(marker, bodyMask))
+      .filter((marker) => marker.key || !isComplete || !bodyMask || isNearBody(marker, bodyMask))
       .map(({ key, ...marker }) => marker),
   };
 }

@@ -100,6 +100,18 @@ test("labels the last marker although its estimate is 12 cm off", () => {
   expect(listLabels(scene)).toEqual(listTrueKeys(scene));
 });
 
+test("does not mislabel when the shoulder estimates are a row too high", () => {
+  const scene = buildScene("back");
+  for (const key of ["acromion_L", "acromion_R", "scapula_L", "scapula_R"]) {
+    findLandmark(scene.estimates, key).y -= 130;
+  }
+  findLandmark(scene.estimates, "scapula_R").x += 60;
+  const calf = getMarker(scene, "calf_L");
+  scene.markers.push({ ...calf, y: calf.y - 300, trueKey: undefined });
+  const trueKeys = listTrueKeys(scene);
+  expect(listLabels(scene).map((key, index) => key ?? trueKeys[index])).toEqual(trueKeys);
+});
+
 test("leaves an extra marker unmatched", () => {
   const scene = buildScene("front");
   const knee = getMarker(scene, "knee_L");
