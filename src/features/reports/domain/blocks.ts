@@ -11,7 +11,6 @@ export interface Block {
   /** Dropped at the top of a page. */
   readonly spaceBefore?: number;
   readonly keepWithNext?: boolean;
-  readonly startsPage?: boolean;
   /** Inserted above this block when it is the first on its page, such as a table's header row. */
   readonly repeatedHeader?: Block;
 }

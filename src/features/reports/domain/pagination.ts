@@ -20,10 +20,13 @@ export function measureStack(blocks: readonly Block[]): number {
 /** Distributes `blocks`, in order, over pages of `contentHeight`. No page is empty. */
 export function paginateBlocks(blocks: readonly Block[], contentHeight: number): Block[][] {
   const pages: Block[][] = [];
-  for (const group of groupBlocks(blocks)) {
+  const groups = groupBlocks(blocks).flatMap((group) =>
+    measureStack(group) <= contentHeight ? [group] : group.map((block) => [block]),
+  );
+  for (const group of groups) {
     const page = pages.at(-1);
-    const { startsPage, repeatedHeader } = group[0] ?? {};
-    if (page && !startsPage && measureStack([...page, ...group]) <= contentHeight) {
+    const repeatedHeader = group[0]?.repeatedHeader;
+    if (page && measureStack([...page, ...group]) <= contentHeight) {
       page.push(...group);
     } else {
       pages.push(repeatedHeader ? [repeatedHeader, ...group] : group);

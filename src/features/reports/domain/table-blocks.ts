@@ -19,6 +19,11 @@ export type TableCell = string | ({ readonly text: string } & Pick<TextOptions, 
 
 const CELL_PADDING_X = 6;
 const CELL_PADDING_Y = 4;
+const MIN_ROWS_PER_PAGE = 3;
+
+function canBreakAfter(rowNumber: number, rowCount: number): boolean {
+  return rowNumber === rowCount || Math.min(rowNumber, rowCount - rowNumber) >= MIN_ROWS_PER_PAGE;
+}
 
 function createRowBlock(columns: readonly TableColumn[], cells: readonly TableCell[]): Block {
   const totalWeight = columns.reduce((sum, { weight = 1 }) => sum + weight, 0);
@@ -54,9 +59,10 @@ export function createTableBlocks(
     spaceBefore: 4,
     keepWithNext: true,
   };
-  const rowBlocks = rows.map((cells) => ({
+  const rowBlocks = rows.map((cells, index) => ({
     ...stackBlocks([createRowBlock(columns, cells), createRuleBlock()]),
     repeatedHeader: header,
+    keepWithNext: !canBreakAfter(index + 1, rows.length),
   }));
   return [header, ...rowBlocks];
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { Screen } from "../../../components/screen";
 import { Text } from "../../../components/text";
 import { useDebouncedAction } from "../../../components/use-debounced-action";
@@ -24,7 +25,8 @@ import { createReport } from "../domain/report";
 
 /** Follows the stored subject, whose routine the section can change. */
 function SessionExercises({ session }: { readonly session: Session }) {
-  const { data: subject } = useSubject(session.subjectId);
+  // Deferred, so that drawing the illustrations does not hold up the photo and the cards.
+  const subject = useDeferredValue(useSubject(session.subjectId).data);
   return subject && <SuggestedExercises session={session} subject={subject} />;
 }
 

@@ -48,6 +48,17 @@ test("a heading moves to the page of the block that follows it", () => {
   expect(paginateBlocks([filler, heading, body], 100)).toEqual([[filler], [heading, body]]);
 });
 
+test("blocks that are kept together are split when no page can hold them", () => {
+  const [first, second] = [{ height: 70, keepWithNext: true }, { height: 70 }];
+  expect(paginateBlocks([first, second], 100)).toEqual([[first], [second]]);
+});
+
+test("a table never leaves a single row for its last page", () => {
+  const blocks = createTableBlocks([{ title: "Column" }], Array(10).fill(["cell"]));
+  const pages = paginateBlocks(blocks, measureStack(blocks) - 1);
+  expect(pages.map(([, ...rows]) => rows.length)).toEqual([7, 3]);
+});
+
 test("a table repeats its header on each page", () => {
   const rows = Array.from({ length: 40 }, () => ["cell"]);
   const pageTexts = listPageTexts(createTableBlocks([{ title: "Column" }], rows));
