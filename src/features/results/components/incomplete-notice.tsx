@@ -11,7 +11,7 @@ interface IncompleteNoticeProps {
 /** Says why a session cannot be saved yet. */
 export function IncompleteNotice({ sessionId, views }: IncompleteNoticeProps) {
   const { openTask } = useSessionFlow();
-  const incompleteViews = views.filter((view) => view.missingLandmarkNames.length > 0);
+  const incompleteViews = views.filter((view) => view.problemText);
   if (incompleteViews.length === 0) {
     return (
       <Notice
@@ -20,16 +20,12 @@ export function IncompleteNotice({ sessionId, views }: IncompleteNoticeProps) {
       />
     );
   }
-  return incompleteViews.map(({ slot, missingLandmarkNames }) => (
-    <Notice
-      key={slot.id}
-      kind="warning"
-      message={`${slot.title} needs these points before you can save: ${missingLandmarkNames.join(", ")}.`}
-    >
+  return incompleteViews.map(({ slot, problemText }) => (
+    <Notice key={slot.id} kind="warning" message={problemText}>
       <Button
         compact
-        label="Place them"
-        accessibleName={`Place them: ${slot.title}`}
+        label="Open photo"
+        accessibleName={`Open photo: ${slot.title}`}
         onPress={() => openTask(sessionId, slot.id)}
       />
     </Notice>

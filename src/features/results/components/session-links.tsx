@@ -9,6 +9,7 @@ import { ListCard } from "../../../components/card";
 import { ConfirmDialog } from "../../../components/confirm-dialog";
 import { ListRow } from "../../../components/list-row";
 import type { Session } from "../../../core/model/session";
+import { TEST_ICONS } from "../../sessions/components/test-icons";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
 
 interface SessionLinksProps {
@@ -31,6 +32,14 @@ export function SessionLinks({ session, previousSessionId }: SessionLinksProps) 
   return (
     <>
       <ListCard>
+        {session.protocol && (
+          <ListRow
+            icon={TEST_ICONS.protocol}
+            title="Protocol steps"
+            subtitle="Continue, or include a skipped step"
+            onPress={() => navigation.navigate("ProtocolRun", { sessionId })}
+          />
+        )}
         <ListRow
           icon={FileSearch}
           title="Preview report"

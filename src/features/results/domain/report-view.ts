@@ -22,7 +22,8 @@ export interface ReportView {
   readonly rulers: readonly ReportRuler[];
   /** Names the measures that have no value. Absent when there are none. */
   readonly notAssessedText?: string;
-  readonly missingLandmarkNames: readonly string[];
+  /** Why the landmarks of this view keep the session from being saved, if they do. */
+  readonly problemText?: string;
 }
 
 export type PhotographedView = ReportView & { readonly photo: Photo };
@@ -31,8 +32,20 @@ export function hasPhoto(view: ReportView): view is PhotographedView {
   return view.photo !== undefined;
 }
 
+function describeProblem({
+  slot,
+  missingLandmarks,
+  hasSideWarning,
+}: SlotResults): string | undefined {
+  if (hasSideWarning)
+    return `${slot.title}: left and right look swapped. Check its points before you save.`;
+  if (missingLandmarks.length === 0) return undefined;
+  const names = missingLandmarks.map(getLandmarkName).join(", ");
+  return `${slot.title} needs these points before you can save: ${names}.`;
+}
+
 export function createReportView(slotResults: SlotResults, units: UnitSystem): ReportView {
-  const { slot, photo, results, notAssessed, missingLandmarks } = slotResults;
+  const { slot, photo, results, notAssessed } = slotResults;
   return {
     slot,
     photo,
@@ -46,6 +59,6 @@ export function createReportView(slotResults: SlotResults, units: UnitSystem): R
       notAssessed.length > 0
         ? `Not assessed: ${notAssessed.map(getMeasureTitle).join(", ")}.`
         : undefined,
-    missingLandmarkNames: missingLandmarks.map(getLandmarkName),
+    problemText: describeProblem(slotResults),
   };
 }

@@ -69,6 +69,11 @@ test("a one-sided range names its direction, since the value has no sign", () =>
   ]);
 });
 
+test("swapped left and right points are named as the view's problem", () => {
+  const photo = buildPhoto("front", { acromion_L: [300, 400], acromion_R: [700, 400] });
+  expect(buildReport("view_analysis", [photo]).views[0].problemText).toContain("look swapped");
+});
+
 describe("golden ratio", () => {
   const buildGoldenReport = (navelHeight) =>
     buildReport("golden_ratio", [
