@@ -14,6 +14,9 @@ import type { Camera, ViewfinderProps } from "./types";
 const CAMERA_PERMISSION =
   Platform.OS === "ios" ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
+/** Those of the library's default resolutions. */
+const PORTRAIT_ASPECT_RATIOS = { photo: 3 / 4, video: 9 / 16 };
+
 function subscribeToAppState(listener: () => void) {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
@@ -53,7 +56,7 @@ function Viewfinder({ ref, mediaType, facing, onReady, onError }: ViewfinderProp
         mirrorMode="off"
         orientationSource="interface"
         resizeMode="contain"
-        onStarted={onReady}
+        onStarted={() => onReady(PORTRAIT_ASPECT_RATIOS[mediaType])}
         onError={onError}
       />
     )

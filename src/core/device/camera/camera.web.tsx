@@ -70,7 +70,9 @@ function Viewfinder({ ref, mediaType, facing, onReady, onError }: ViewfinderProp
       muted
       playsInline
       aria-hidden
-      onPlaying={onReady}
+      onPlaying={({ currentTarget }) =>
+        onReady(currentTarget.videoWidth / currentTarget.videoHeight)
+      }
     />
   );
 }

@@ -14,7 +14,8 @@ export interface ViewfinderProps {
   readonly ref: Ref<ViewfinderHandle>;
   readonly mediaType: "photo" | "video";
   readonly facing: "back" | "front";
-  onReady(): void;
+  /** `aspectRatio` is the width of the live picture over its height. */
+  onReady(aspectRatio: number): void;
   onError(): void;
 }
 

@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Column, LAYOUT } from "../../../components/layout";
 import { Spinner } from "../../../components/spinner";
 import { Text } from "../../../components/text";
+import { useLayoutSize } from "../../../components/use-layout-size";
 import type { ViewfinderHandle, ViewfinderProps } from "../../../core/device/camera/types";
 import { useServices } from "../../../core/services";
 import { usePalette } from "../../../theme/palette-provider";
@@ -30,6 +31,14 @@ export function CameraFrame(props: CameraFrameProps) {
   const { access, requestAgain, reportFailure } = useCameraAccess();
   const facing = useSetting("cameraFacing");
   const isFocused = useIsFocused();
+  const [frameSize, handleLayout] = useLayoutSize();
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const pictureHeight = frameSize && aspectRatio && frameSize.width / aspectRatio;
+
+  function handleReady(pictureAspectRatio: number) {
+    setAspectRatio(pictureAspectRatio);
+    onReadyChange(true);
+  }
 
   function handleError() {
     onReadyChange(false);
@@ -37,7 +46,7 @@ export function CameraFrame(props: CameraFrameProps) {
   }
 
   return (
-    <View style={[styles.frame, { backgroundColor: card }]}>
+    <View onLayout={handleLayout} style={[styles.frame, { backgroundColor: card }]}>
       {access === "requesting" && <Spinner label="Starting the camera" />}
       {(access === "denied" || access === "unavailable") && (
         <CameraAccessHelp access={access} onRetry={requestAgain} />
@@ -48,10 +57,12 @@ export function CameraFrame(props: CameraFrameProps) {
             ref={viewfinderRef}
             mediaType={mediaType}
             facing={facing}
-            onReady={() => onReadyChange(true)}
+            onReady={handleReady}
             onError={handleError}
           />
-          {children}
+          <Column fill style={{ maxHeight: pictureHeight }}>
+            {children}
+          </Column>
         </>
       )}
       {countdownSeconds > 0 && (
@@ -77,7 +88,7 @@ export function CameraFrame(props: CameraFrameProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: "hidden", borderRadius: RADII.sheet },
+  frame: { flex: 1, justifyContent: "center", overflow: "hidden", borderRadius: RADII.sheet },
   countdown: {
     width: 160,
     fontSize: 96,
