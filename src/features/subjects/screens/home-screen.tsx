@@ -18,6 +18,7 @@ import { SPACING } from "../../../theme/tokens";
 import { QuarantineNotice } from "../../backup/components/quarantine-notice";
 import { TipCard } from "../../exercises/components/tip-card";
 import { useToday } from "../../exercises/hooks/use-today";
+import { CaseloadOverview } from "../components/caseload-overview";
 import { SubjectRow } from "../components/subject-row";
 import { searchSubjects } from "../domain/subject-list";
 import { useSubjectList } from "../hooks/use-subject";
@@ -48,6 +49,9 @@ export function HomeScreen() {
         />
       )}
       <QuarantineNotice />
+      {subjects.length > 0 && (
+        <CaseloadOverview subjects={subjects.filter(({ archived }) => !archived)} />
+      )}
       <TipCard />
       {subjects.length > 0 && (
         <Section title="People">

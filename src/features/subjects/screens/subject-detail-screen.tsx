@@ -3,7 +3,7 @@ import Camera from "lucide-react-native/icons/camera";
 import Pencil from "lucide-react-native/icons/pencil";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Sheet from "lucide-react-native/icons/sheet";
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { FlatList } from "react-native";
 import { Button } from "../../../components/button";
 import { Card } from "../../../components/card";
@@ -24,10 +24,13 @@ import { SubjectFacts } from "../components/subject-facts";
 import { TimelineRow } from "../components/timeline-row";
 import { useSubject } from "../hooks/use-subject";
 
+const COLLAPSED_ROW_COUNT = 2;
+
 const SEX_LABELS = { f: "Female", m: "Male", other: undefined };
 
 export function SubjectDetailScreen({ subjectId }: { readonly subjectId: string }) {
   const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { openSession } = useSessionFlow();
   const { status: subjectStatus, data: subject } = useSubject(subjectId);
   const { status: timelineStatus, data: timeline } = useStoredData(
@@ -38,6 +41,7 @@ export function SubjectDetailScreen({ subjectId }: { readonly subjectId: string 
     return <RecordFallback isLoading={isLoading} recordName="person" />;
   }
 
+  const isCollapsible = timeline.length > COLLAPSED_ROW_COUNT;
   const completeCount = timeline.filter(({ status }) => status === "complete").length;
   const subtitleParts = [
     SEX_LABELS[subject.sex],
@@ -57,9 +61,21 @@ export function SubjectDetailScreen({ subjectId }: { readonly subjectId: string 
   const listHeader = (
     <Column gap="xl" style={{ paddingBottom: SPACING.xs }}>
       <SubjectFacts subject={subject} />
+      <Section title="Timeline" action={completeCount > 0 && exportButton} />
+    </Column>
+  );
+  const listFooter = (
+    <Column gap="xl" style={{ paddingTop: isCollapsible ? 0 : SPACING.lg }}>
+      {isCollapsible && (
+        <Button
+          compact
+          variant="secondary"
+          label={isExpanded ? "Show fewer" : `Show all ${timeline.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
       <ProgressSection subject={subject} sessionCount={completeCount} />
       <RoutineRow subject={subject} />
-      <Section title="Timeline" action={completeCount > 0 && exportButton} />
     </Column>
   );
   const emptyTimeline = (
@@ -93,10 +109,11 @@ export function SubjectDetailScreen({ subjectId }: { readonly subjectId: string 
       scrollable={false}
     >
       <FlatList
-        data={timeline}
+        data={isExpanded ? timeline : timeline.slice(0, COLLAPSED_ROW_COUNT)}
         windowSize={5}
         contentContainerStyle={[CONTENT_STYLE, { gap: SPACING.sm }]}
         ListHeaderComponent={listHeader}
+        ListFooterComponent={listFooter}
         ListEmptyComponent={emptyTimeline}
         renderItem={({ item }) => (
           <TimelineRow summary={item} onPress={() => openSession(item.id)} />
