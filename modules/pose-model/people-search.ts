@@ -1,5 +1,6 @@
 import { containsPoint, getDistance } from "../../src/core/measure/geometry";
 import type { Rect, Size } from "../../src/core/model/primitives";
+import { sampleBodyMask } from "../../src/core/vision/estimation/body-mask";
 import type { Crop } from "../../src/core/vision/pose-detector";
 import { createPictureCrop, listTileCrops } from "./crop";
 import { type Candidate, findCandidates } from "./detector-pass";
@@ -24,7 +25,7 @@ export interface SearchOptions {
 /** The detector scores furniture and foliage at up to about 0.65. */
 const MIN_TRUSTED_SCORE = 0.75;
 
-const MAX_SEARCH_ROUNDS = 4;
+const MAX_ROUNDS_PER_TILE = 4;
 
 /** About 10 cm. Two poses whose noses are closer are one person. */
 const SAME_NOSE_SHARE = 0.045;
@@ -42,9 +43,12 @@ async function readCandidate(
   return isConfident(pose) ? pose : undefined;
 }
 
-function isDuplicate(pose: Pose, poses: readonly Pose[]): boolean {
+/** A body in a deep bend can be read in two different ways, which then overlap. */
+function isDuplicate({ nose, nextCrop }: Pose, poses: readonly Pose[]): boolean {
   return poses.some(
-    (other) => getDistance(pose.nose, other.nose) < SAME_NOSE_SHARE * other.nextCrop.sidePx,
+    (other) =>
+      getDistance(nose, other.nose) < SAME_NOSE_SHARE * other.nextCrop.sidePx ||
+      [nose, nextCrop.center].every((point) => sampleBodyMask(other.bodyMask, point) > 0),
   );
 }
 
@@ -53,9 +57,23 @@ function getProminence({ nextCrop }: Pose, { width }: Size): number {
   return nextCrop.sidePx * (1 - Math.abs(nextCrop.center.x / width - 0.5));
 }
 
+/** A trusted candidate is masked even when the landmark model cannot read it. */
+function listFaceRects(
+  poses: readonly Pose[],
+  unverified: readonly Candidate[],
+  imageSize: Size,
+): Rect[] {
+  const faceRects = poses.map((pose) => getHeadRect(pose, imageSize));
+  for (const candidate of unverified) {
+    const isCovered = faceRects.some((rect) => containsPoint(rect, candidate.chin));
+    if (!isCovered) faceRects.push(getCandidateHeadRect(candidate));
+  }
+  return faceRects;
+}
+
 /**
  * Finds everyone besides `trackedPoses`. The detector overlooks small people next to a large one,
- * so each further round erases those already found.
+ * so it also searches enlarged tiles, from which the people already found are erased.
  */
 export async function searchPeople(
   context: ModelContext,
@@ -73,24 +91,21 @@ export async function searchPeople(
     for (const candidate of await findCandidates(context, region, erasedRects)) {
       const pose = await readCandidate(context, candidate, options);
       if (pose && !isDuplicate(pose, poses)) poses.push(pose);
-      else if (candidate.score >= MIN_TRUSTED_SCORE) unverified.push(candidate);
+      if (!pose && candidate.score >= MIN_TRUSTED_SCORE) unverified.push(candidate);
     }
     return poses.length > previousCount;
   }
 
-  for (let round = 0; round < MAX_SEARCH_ROUNDS; round++) {
-    if (!(await searchRegion(createPictureCrop(source)))) break;
-  }
-  // Tiles show distant people at a larger size. Their heads are at or above the camera's horizon.
+  await searchRegion(createPictureCrop(source));
   for (const tile of trackedPoses.length === 0 ? listTileCrops(source) : []) {
-    if (poses.length === 0 || tile.center.y <= source.height / 2) await searchRegion(tile);
+    // A bystander's head is at or above the camera's horizon, so the upper tiles are enough.
+    if (poses.length > 0 && tile.center.y > source.height / 2) break;
+    for (let round = 0; round < MAX_ROUNDS_PER_TILE; round++) {
+      if (!(await searchRegion(tile))) break;
+    }
   }
 
-  const faceRects = poses.map((pose) => getHeadRect(pose, source));
-  for (const candidate of unverified) {
-    if (!faceRects.some((rect) => containsPoint(rect, candidate.chin)))
-      faceRects.push(getCandidateHeadRect(candidate));
-  }
+  const faceRects = listFaceRects(poses, unverified, source);
   const getRank = (pose: Pose) =>
     getProminence(pose, source) * (pose === trackedPoses[0] ? TRACKED_PROMINENCE_FACTOR : 1);
   return { poses: poses.sort((a, b) => getRank(b) - getRank(a)), faceRects };

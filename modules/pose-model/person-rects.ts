@@ -1,4 +1,4 @@
-import { rotatePoint } from "../../src/core/measure/geometry";
+import { getBounds, rotatePoint } from "../../src/core/measure/geometry";
 import type { Point, Rect, Size } from "../../src/core/model/primitives";
 import { createEdgeFinder } from "../../src/core/vision/estimation/outline";
 import { getUnitVector, moveAlong } from "../../src/core/vision/estimation/segment-frame";
@@ -22,10 +22,9 @@ const BODY_MARGIN_SHARE = 0.035;
 
 const FACE_JOINT = /^(nose|eye|ear|mouth)/;
 
-function getBoundingRect(points: readonly Point[], margin: number): Rect {
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [x, y] = [Math.min(...xs) - margin, Math.min(...ys) - margin];
-  return { x, y, w: Math.max(...xs) + margin - x, h: Math.max(...ys) + margin - y };
+function getPaddedBounds(points: readonly Point[], margin: number): Rect {
+  const { x, y, w, h } = getBounds(points);
+  return { x: x - margin, y: y - margin, w: w + 2 * margin, h: h + 2 * margin };
 }
 
 /** A box that covers the whole head, whichever way it is turned. */
@@ -43,16 +42,16 @@ export function getHeadRect({ landmarks, bodyMask }: Pose, imageSize: Size): Rec
     x: center.x + offset,
     y: center.y + offset,
   }));
-  return getBoundingRect([...corners, ...crown], MARGIN_CM * pxPerCm);
+  return getPaddedBounds([...corners, ...crown], MARGIN_CM * pxPerCm);
 }
 
 /** A looser box, for a person whom only the detector sees. */
 export function getCandidateHeadRect({ chin, crop }: Candidate): Rect {
-  return getBoundingRect([chin], CANDIDATE_RADIUS_SHARE * crop.sidePx);
+  return getPaddedBounds([chin], CANDIDATE_RADIUS_SHARE * crop.sidePx);
 }
 
 /** A box around the body from the shoulders down. */
 export function getBodyRect({ landmarks, nextCrop }: Pose): Rect {
   const joints = landmarks.filter(({ key }) => !FACE_JOINT.test(key));
-  return getBoundingRect(joints, BODY_MARGIN_SHARE * nextCrop.sidePx);
+  return getPaddedBounds(joints, BODY_MARGIN_SHARE * nextCrop.sidePx);
 }

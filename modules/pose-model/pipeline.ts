@@ -1,6 +1,7 @@
 import { throwIfAborted } from "../../src/core/cancellation";
+import { toRect } from "../../src/core/drawing/sizes";
+import { containsPoint } from "../../src/core/measure/geometry";
 import type { Size } from "../../src/core/model/primitives";
-import { createSkeleton, SIDES } from "../../src/core/vision/estimation/skeleton";
 import type { PixelSource } from "../../src/core/vision/pixels";
 import type { PoseDetection, PoseDetector, PoseImage } from "../../src/core/vision/pose-detector";
 import type { ModelContext, ModelRunner } from "./model-runner";
@@ -28,8 +29,9 @@ function createDetection({ poses, faceRects }: People, { width, height }: Size):
 
   // A face alone passes both models, but has no posture to measure.
   const { landmarks, confidence, bodyMask } = mainPose;
-  const { getJoint, isInPicture } = createSkeleton({ landmarks, imageSize });
-  const hasBody = SIDES.some((side) => isInPicture(getJoint("shoulder", side)));
+  const hasBody = landmarks.some(
+    (joint) => joint.key.startsWith("shoulder") && containsPoint(toRect(imageSize), joint),
+  );
   return hasBody ? { ...detection, landmarks, confidence, bodyMask } : detection;
 }
 

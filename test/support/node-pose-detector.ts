@@ -14,7 +14,7 @@ function importScripts(scriptPath) {
 
 let runnerPromise;
 
-/** Loads the real models on LiteRT, once for each global scope. */
+/** Loads the real models, once for each global scope. LiteRT warns that Node has no WebGPU. */
 export function loadNodeRunner() {
   Object.assign(globalThis, { self: globalThis, importScripts, navigator: {} });
   runnerPromise ??= loadLiteRtRunner({

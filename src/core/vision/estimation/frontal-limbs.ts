@@ -1,4 +1,6 @@
+import { getDistance } from "../../measure/geometry";
 import type { Point, Side } from "../../model/primitives";
+import type { Joint } from "../pose-detector";
 import { estimateAtJoint, type Estimates, findLimbCenter, markObserved } from "./body";
 import type { FrontalBody } from "./frontal-body";
 
@@ -22,6 +24,22 @@ const HEEL_EDGE_FROM_ANKLE: Offset = [0, -7];
 const HEEL_TOLERANCE_CM = 4;
 const HEEL_FROM_EDGE: Offset = [0, 2];
 
+const MIN_KNEE_SPAN_CM = 9;
+const STANCE_HALF_WIDTH_CM = 9.5;
+
+/**
+ * A model that is torn between front and back draws both legs towards the midline, closer than two
+ * knees can be. The search of the outline then starts from a usual stance.
+ */
+function getLegJoint(body: FrontalBody, name: "knee" | "ankle", side: Side): Joint {
+  const joint = body.getJoint(name, side);
+  const kneeSpanPx = getDistance(body.getJoint("knee", "left"), body.getJoint("knee", "right"));
+  if (kneeSpanPx >= MIN_KNEE_SPAN_CM * body.pxPerCm) return joint;
+  const midline = body.createAxialFrame(body.getCenter("ankle"), body.hipCenter, side);
+  const { y: heightCm } = midline.getOffset(body.hipCenter, joint);
+  return { ...joint, ...midline.movePoint(body.hipCenter, [STANCE_HALF_WIDTH_CM, heightCm]) };
+}
+
 /** From behind and above, the heel is the lowest part of the foot's outline. */
 function estimateHeel(body: FrontalBody, leg: SegmentFrame, ankle: Point): Point {
   const expected = leg.movePoint(ankle, HEEL_EDGE_FROM_ANKLE);
@@ -30,7 +48,8 @@ function estimateHeel(body: FrontalBody, leg: SegmentFrame, ankle: Point): Point
 }
 
 function estimateLeg(body: FrontalBody, side: Side): Estimates {
-  const [kneeJoint, ankleJoint] = [body.getJoint("knee", side), body.getJoint("ankle", side)];
+  const kneeJoint = getLegJoint(body, "knee", side);
+  const ankleJoint = getLegJoint(body, "ankle", side);
   if (!body.isInPicture(kneeJoint)) return {};
   const leg = body.createAxialFrame(ankleJoint, body.getJoint("hip", side), side);
   const knee = findLimbCenter(body, leg, kneeJoint, HALF_WIDTHS_CM.knee);
