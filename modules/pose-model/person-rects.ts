@@ -8,7 +8,7 @@ import type { Pose } from "./landmark-pass";
 
 /** The crown, nose, chin and back of the head lie this near the midpoint of the model's ears. */
 const HEAD_RADIUS_CM = 13;
-const MARGIN_CM = 2.5;
+const MARGIN_CM = 3.5;
 
 /** Where hair, a hat or a high camera can make the head larger: angles from the neck's axis. */
 const CROWN_DIRECTIONS_DEG = [-45, 0, 45];
