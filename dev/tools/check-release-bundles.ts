@@ -3,6 +3,8 @@ import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { runCommand } from "./command-line";
+import { createAppConfig, runWebpack } from "./run-webpack";
 
 const OUTPUT_DIRECTORY = ".build/release-check";
 const DEVELOPMENT_SOURCE = /^(\.?\/)?(dev|test|bench)\/|^(?!.*node_modules).*__tests__/;
@@ -27,7 +29,7 @@ function assertReleaseSources(target: string, sourcePaths: string[]): void {
     relativePaths.filter((sourcePath) => DEVELOPMENT_SOURCE.test(sourcePath)),
     [],
   );
-  console.log(`${target}: ${sourcePaths.length} modules, none from dev/, test/ or bench/`);
+  console.log(`${target}: nothing from dev/, test/ or bench/`);
 }
 
 function checkPhoneBundle(platform: "ios" | "android"): void {
@@ -41,28 +43,15 @@ function checkPhoneBundle(platform: "ios" | "android"): void {
   runProgram(HERMESC_PATH, "-emit-binary", "-w", "-out", `${bundlePath}.hbc`, bundlePath);
 }
 
-function checkBrowserBundle(): void {
-  const statsPath = path.join(OUTPUT_DIRECTORY, "browser-stats.json");
-  runProgram(
-    "npx",
-    ...["webpack", "--mode", "production", "--json", statsPath],
-    ...[
-      "--stats-modules",
-      "--stats-orphan-modules",
-      "--stats-cached-modules",
-      "--stats-modules-space",
-      "99999",
-    ],
-  );
-  const modules: { name?: string }[] = readJson(statsPath).modules;
-  assertReleaseSources(
-    "browser",
-    modules.flatMap(({ name }) => name ?? []),
-  );
+async function checkBrowserBundle(): Promise<void> {
+  const { compilation } = await runWebpack(createAppConfig({ entry: "release" }));
+  assertReleaseSources("browser", [...compilation.fileDependencies]);
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-runProgram("npx", "expo-modules-autolinking", "verify");
-checkPhoneBundle("ios");
-checkPhoneBundle("android");
-checkBrowserBundle();
+runCommand(async () => {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  runProgram("npx", "expo-modules-autolinking", "verify");
+  await checkBrowserBundle();
+  checkPhoneBundle("ios");
+  checkPhoneBundle("android");
+});
