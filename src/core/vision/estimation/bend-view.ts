@@ -17,7 +17,7 @@ const OUTLINE_TOLERANCE_CM = 14;
 const RAY_ELEVATIONS_DEG = [-30, -25, -20, -15, -10, -5, 0, 5, 10, 15, 20, 25, 30, 35, 40, 45];
 
 /** The corner of the shoulder is the part of the outline that reaches furthest at this elevation. */
-const CORNER_NORMAL_DEG = 20;
+const CORNER_NORMAL_DEG = 15;
 const CORNER_SOFTNESS_CM = 0.3;
 const ACROMION_FROM_CORNER: Offset = [-1.5, 1.5];
 
