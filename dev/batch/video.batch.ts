@@ -6,10 +6,7 @@ import {
   DEFAULT_ANGLE_CHOICE,
   listVideoLandmarks,
 } from "../../src/features/video/domain/video-angles";
-import {
-  describeExcessLength,
-  describeTruncation,
-} from "../../src/features/video/domain/video-text";
+import { describeExcessLength, describeWarnings } from "../../src/features/video/domain/video-text";
 
 const poseDetector = createPoseDetector();
 
@@ -39,7 +36,7 @@ export async function processFile(uri: string) {
           : { key, lost: true };
       }),
     }));
-    return { view, warning: describeTruncation(track), frames };
+    return { view, warning: describeWarnings(track), frames };
   } finally {
     file.close();
   }

@@ -22,6 +22,8 @@ const trackedFrameSchema = z.object({
   spots: z.array(spotSchema).optional(),
   /** Auto mode only, in which the subject may turn round. Overrides the view of the analysis. */
   view: sideSchema.optional(),
+  /** Auto mode only. True when the subject is only partly turned to that side. */
+  oblique: z.boolean().optional(),
   /** Mask-sized boxes around the detected faces. Where absent, an export detects them itself. */
   faceRects: z.array(rectSchema).optional(),
 });

@@ -1,6 +1,7 @@
 import { findNearest, getDistance } from "../../measure/geometry";
 import type { Point } from "../../model/primitives";
 import type { Spot } from "../../model/video-track";
+import { isSpot } from "./marker-state";
 
 /** A spot that is no tracked marker, such as a leaf or a spare sticker. */
 export interface Distractor {
@@ -30,6 +31,17 @@ export function matchDistractors(
   return matches;
 }
 
+/** True when `spot` fits `distractor` better than the marker `key`, which is expected at `prediction`. */
+export function isDistractor(
+  spot: Spot,
+  distractor: Distractor | undefined,
+  key: string,
+  prediction: Point,
+): boolean {
+  if (!distractor?.excludedKeys.has(key)) return false;
+  return getDistance(spot, distractor.position) < getDistance(spot, prediction);
+}
+
 /** Records that `spot` is none of the markers in `placedPoints`. */
 export function advanceDistractor(
   spot: Spot,
@@ -39,7 +51,8 @@ export function advanceDistractor(
 ): Distractor {
   const excludedKeys = new Set(previous?.excludedKeys);
   for (const [key, point] of placedPoints) {
-    if (getDistance(point, spot) > FRAGMENT_DISTANCE_CM * pxPerCm) excludedKeys.add(key);
+    if (isSpot(point) && getDistance(point, spot) > FRAGMENT_DISTANCE_CM * pxPerCm)
+      excludedKeys.add(key);
   }
   const { x, y } = previous?.lastSeen ?? spot;
   return { position: { x: 2 * spot.x - x, y: 2 * spot.y - y }, lastSeen: spot, excludedKeys };

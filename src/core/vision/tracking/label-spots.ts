@@ -1,29 +1,39 @@
 import { getDistance } from "../../measure/geometry";
 import { createPointLookup } from "../../measure/landmarks";
 import type { Landmark } from "../../model/photo";
+import type { Side } from "../../model/primitives";
 import type { Spot } from "../../model/video-track";
-import { assignSpots } from "./assign-spots";
+import { labelMarkers } from "../markers/label-markers";
 import { BODY_SEGMENTS, estimatePxPerCm } from "./body-segments";
-import { FAINT_SPOT_COST, toMarkerLandmark } from "./marker-state";
+import { toMarkerLandmark } from "./marker-state";
 
-/** The typical distance between a marker and the pose model's estimate of its landmark. */
-const ESTIMATE_ERROR_CM = 4;
+export interface SidePose {
+  readonly view: Side;
+  readonly estimates: readonly Landmark[];
+}
+
+/** The typical excess green of a marker's pixels. */
+const MARKER_EXCESS = 250;
 
 /** How far a segment may be from its typical share of the body, as a factor. */
 const MAX_PROPORTION_ERROR = 1.5;
 
-function labelByEstimates(spots: readonly Spot[], estimates: readonly Landmark[], pxPerCm: number) {
-  const markers = estimates.map((estimate) => ({
-    key: estimate.key,
-    candidates: spots.map((spot) => ({
-      spot,
-      cost:
-        (getDistance(spot, estimate) / pxPerCm / ESTIMATE_ERROR_CM) ** 2 +
-        (spot.faint ? FAINT_SPOT_COST : 0),
-    })),
+function labelByEstimates(
+  spots: readonly Spot[],
+  keys: readonly string[],
+  pose: SidePose,
+): Landmark[] {
+  // Each spot is described as the sharp, flat marker that has its mass.
+  const markers = spots.map(({ x, y, mass }) => ({
+    x,
+    y,
+    isBall: false,
+    greenness: MARKER_EXCESS / 2,
+    radiusPx: Math.sqrt(mass / MARKER_EXCESS / Math.PI),
   }));
-  const problem = { markers, fixedPoints: new Map(), segments: [], timeMs: 0, pxPerCm };
-  return [...assignSpots(problem)].map(([key, spot]) => toMarkerLandmark(key, spot));
+  return labelMarkers(markers, { ...pose, expectedKeys: keys }).markers.flatMap((marker) =>
+    marker.key && keys.includes(marker.key) ? toMarkerLandmark(marker.key, marker) : [],
+  );
 }
 
 /** Labels from the top down, but only one spot for each key, and in a body's proportions. */
@@ -44,16 +54,19 @@ function labelByHeight(spots: readonly Spot[], keys: readonly string[]): Landmar
 }
 
 /**
- * Names the spots of the frame from which tracking starts, in any pose. `keys` run from head to
- * foot. `estimates` are the pose model's landmarks, and are empty when it found nobody.
+ * Names the spots of the frame from which tracking starts. `keys` run from head to foot.
+ * `pose` is absent when the pose model found nobody side-on.
  */
 export function labelSpots(
   spots: readonly Spot[],
   keys: readonly string[],
-  estimates: readonly Landmark[],
+  pose?: SidePose,
 ): Landmark[] {
-  const pxPerCm = estimatePxPerCm(estimates);
-  if (!pxPerCm) return labelByHeight(spots, keys);
-  const markerEstimates = estimates.filter(({ key }) => keys.includes(key));
-  return labelByEstimates(spots, markerEstimates, pxPerCm);
+  const byEstimates = pose ? labelByEstimates(spots, keys, pose) : [];
+  const byHeight = labelByHeight(spots, keys);
+  const getPoint = createPointLookup(byHeight);
+  const isConsistent = byEstimates.every(
+    (landmark) => getDistance(landmark, getPoint(landmark.key)) === 0,
+  );
+  return isConsistent ? byHeight : byEstimates;
 }

@@ -27,10 +27,15 @@ const MAX_MASS_RATIO = 5;
 const MASS_SMOOTHING = 0.3;
 
 /** Makes a clear spot win over a faint one, and keeps faint ones close to the prediction. */
-export const FAINT_SPOT_COST = 2;
+const FAINT_SPOT_COST = 2;
 
 export function toMarkerLandmark(key: string, { x, y }: Point): Landmark {
   return { key, x, y, source: "green", confirmed: true };
+}
+
+/** False for a point that the user placed where no marker shows. */
+export function isSpot(point: Point): point is Spot {
+  return "mass" in point;
 }
 
 export function isRecent(marker: MarkerState, timeMs: number): boolean {
@@ -63,7 +68,7 @@ export function advanceMarker(
   timeMs: number,
 ): MarkerState {
   const getSpeed = (axis: keyof Point) =>
-    previous && isRecent(previous, timeMs)
+    previous && isRecent(previous, timeMs) && isSpot(previous.position) && isSpot(observed)
       ? (observed[axis] - previous.position[axis]) / (timeMs - previous.timeMs)
       : 0;
   const mass =

@@ -5,11 +5,12 @@ import type { Point } from "../../model/primitives";
 import type { Spot } from "../../model/video-track";
 import { assignSpots, type MarkerCandidates, type SegmentState } from "./assign-spots";
 import { BODY_SEGMENTS } from "./body-segments";
-import { advanceDistractor, type Distractor, matchDistractors } from "./distractors";
+import { advanceDistractor, type Distractor, isDistractor, matchDistractors } from "./distractors";
 import {
   advanceMarker,
   getMatchCost,
   isRecent,
+  isSpot,
   type MarkerState,
   predictPosition,
   toMarkerLandmark,
@@ -82,16 +83,10 @@ export class MarkerTracker {
     timeMs: number,
   ): MarkerCandidates {
     const prediction = predictPosition(marker, timeMs);
-    function isDistractor(spot: Spot): boolean {
-      const distractor = distractorsBySpot.get(spot);
-      if (!distractor?.excludedKeys.has(marker.key)) return false;
-      return getDistance(spot, distractor.position) < getDistance(spot, prediction);
-    }
     const baseCost = marker.timeMs === this.previousTimeMs ? 0 : RETURN_COST;
     const candidates = spots
-      .filter((spot) => !isDistractor(spot))
-      .map((spot) => ({ spot, cost: baseCost + getMatchCost(marker, spot, timeMs, this.pxPerCm) }))
-      .filter(({ cost }) => cost < Infinity);
+      .filter((spot) => !isDistractor(spot, distractorsBySpot.get(spot), marker.key, prediction))
+      .map((spot) => ({ spot, cost: baseCost + getMatchCost(marker, spot, timeMs, this.pxPerCm) }));
     return { key: marker.key, candidates };
   }
 
@@ -119,6 +114,7 @@ export class MarkerTracker {
       const start = points.get(from);
       const end = points.get(to);
       if (!start || !end) return;
+      if (this.segments.has(index) && !(isSpot(start) && isSpot(end))) return;
       const measuredPx = getDistance(start, end);
       const previousPx = this.segments.get(index)?.lengthPx ?? measuredPx;
       const lengthPx = previousPx + LENGTH_SMOOTHING * (measuredPx - previousPx);

@@ -5,6 +5,7 @@ import { decideMasks } from "../../measure/masks";
 import type { Landmark } from "../../model/photo";
 import type { Point, Rect, Size } from "../../model/primitives";
 import type { TrackedFrame } from "../../model/video-track";
+import { getCenter, listHeldMasks } from "./held-masks";
 import { estimateVideoScale } from "./track-markers";
 
 /** How far any part of the face can be from each landmark in any pose, nearest first. */
@@ -22,19 +23,6 @@ const NECK_TO_TRUNK_RATIO = 0.3;
 
 /** A narrower mask covers someone further away than the subject. */
 const MIN_HEAD_WIDTH_CM = 18;
-
-/** A mask outlasts its face by this long, in case the detector only missed it. */
-const HOLD_MS = 1000;
-
-/** A held mask grows on every side by this fraction of its width a second, up to the maximum. */
-const GROWTH_PER_SECOND = 2;
-const MAX_GROWTH = 0.5;
-
-const getCenter = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y + h / 2 });
-
-function padRect({ x, y, w, h }: Rect, paddingPx: number): Rect {
-  return { x: x - paddingPx, y: y - paddingPx, w: w + 2 * paddingPx, h: h + 2 * paddingPx };
-}
 
 /** Where the head is when the neck is in line with the trunk. */
 function estimateHeadCenter(landmarks: readonly Landmark[]): Point | undefined {
@@ -61,37 +49,15 @@ function decideFrameMasks({ landmarks, faceRects = [] }: TrackedFrame, pxPerCm: 
         getDistance(getCenter(mask), landmark) <= reachPx &&
         (!headCenter || containsPoint(mask, headCenter)),
     );
-    const reachMask = padRect({ x: landmark.x, y: landmark.y, w: 0, h: 0 }, reachPx);
+    const reachMask = {
+      x: landmark.x - reachPx,
+      y: landmark.y - reachPx,
+      w: 2 * reachPx,
+      h: 2 * reachPx,
+    };
     return { headMasks, reachMasks: isCovered ? [] : [reachMask] };
   }
   return { headMasks, reachMasks: [] };
-}
-
-interface FrameMasks {
-  readonly timeMs: number;
-  readonly headMasks: readonly Rect[];
-}
-
-/** For each frame, lists the masks of the frames before it that no mask of its own continues. */
-function listHeldMasks(frames: readonly FrameMasks[]): Rect[][] {
-  let held: { mask: Rect; timeMs: number }[] = [];
-  return frames.map(({ timeMs, headMasks }) => {
-    const heldMasks: Rect[] = [];
-    const stillHeld = headMasks.map((mask) => ({ mask, timeMs }));
-    for (const entry of held) {
-      const ageMs = Math.abs(timeMs - entry.timeMs);
-      const growth = Math.min(MAX_GROWTH, (GROWTH_PER_SECOND * ageMs) / 1000);
-      const grownMask = padRect(entry.mask, growth * entry.mask.w);
-      const isContinued = headMasks.some(
-        (mask) => containsPoint(grownMask, getCenter(mask)) && mask.w > entry.mask.w / 2,
-      );
-      if (ageMs > HOLD_MS || isContinued) continue;
-      heldMasks.push(grownMask);
-      stillHeld.push(entry);
-    }
-    held = stillHeld;
-    return heldMasks;
-  });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 import { LAYOUT } from "../../../components/layout";
@@ -11,7 +12,11 @@ import { type FrameProps, FrameStatus } from "./frame-status";
 const FULL_OVERLAY_SIDE = 440;
 
 /** One frame with its overlay, fitted into its parent. */
-export function FrameView({ frame, video, stillUri }: FrameProps & { readonly stillUri?: string }) {
+export const FrameView = memo(function FrameView({
+  frame,
+  video,
+  stillUri,
+}: FrameProps & { readonly stillUri?: string }) {
   const [size, handleLayout] = useLayoutSize();
   const { widthPx, heightPx } = video;
   const unitPx = size && Math.max(widthPx / size.width, heightPx / Math.max(1, size.height));
@@ -32,4 +37,4 @@ export function FrameView({ frame, video, stillUri }: FrameProps & { readonly st
       <FrameStatus frame={frame} video={video} />
     </View>
   );
-}
+});

@@ -9,7 +9,7 @@ import type { VideoAnalysis } from "../../../core/model/video-analysis";
 import type { VideoTrack } from "../../../core/model/video-track";
 import type { AngleSeries } from "../domain/angle-series";
 import { updateVideo } from "../domain/video-storage";
-import { describeGaps, describeTruncation, METHOD_NOTE } from "../domain/video-text";
+import { describeGaps, describeWarnings, METHOD_NOTE } from "../domain/video-text";
 import { AngleCard } from "./angle-card";
 
 // Someone whose left side is towards the camera faces the left of the picture.
@@ -35,7 +35,7 @@ export const ReviewDetails = memo(function ReviewDetails(props: ReviewDetailsPro
     updateVideo(sessionId, video.id, { ...changes, resultUri: undefined });
   return (
     <>
-      <Notice kind="warning" message={describeTruncation(track)} />
+      <Notice kind="warning" message={describeWarnings(track)} />
       <Notice message={describeGaps(video, track)} />
       {seriesList.map((series) => (
         <AngleCard key={series.measure.key} series={series} />

@@ -15,7 +15,7 @@ import { computeAngleSeries } from "../domain/angle-series";
 import { readTrack } from "../domain/track-file";
 import {
   describeGaps,
-  describeTruncation,
+  describeWarnings,
   describeVideo,
   UNREADABLE_TRACK_MESSAGE,
 } from "../domain/video-text";
@@ -66,7 +66,7 @@ export function VideoSummary({ session, video }: VideoSummaryProps) {
         ) : null}
       </ListCard>
       {loaded && !track && <Notice kind="error" message={UNREADABLE_TRACK_MESSAGE} />}
-      <Notice kind="warning" message={track && describeTruncation(track)} />
+      <Notice kind="warning" message={track && describeWarnings(track)} />
       <Notice message={track && describeGaps(video, track)} />
       {seriesList?.map((series) => (
         <AngleCard key={series.measure.key} series={series} />

@@ -31,6 +31,12 @@ function inferView(frames: readonly TrackedFrame[], choice: AngleChoice): Side {
   return sumAngles("left") > sumAngles("right") ? "left" : "right";
 }
 
+/** Frames in which the subject turns round would distort the angles of the side-on frames. */
+function dropObliqueEstimates(frames: readonly TrackedFrame[]): readonly TrackedFrame[] {
+  if (!frames.some(({ view, oblique }) => view && !oblique)) return frames;
+  return frames.map(({ oblique, ...frame }) => (oblique ? { ...frame, landmarks: [] } : frame));
+}
+
 /** Streams the frames of the clip through the mode's analyser. No frame's pixels are kept. */
 export async function analyzeVideo(
   file: VideoFile,
@@ -67,7 +73,7 @@ export async function analyzeVideo(
 
   const reachesEnd = file.frameTimesMs.every((timeMs) => timeMs < endMs);
   const truncated = readCount < timesMs.length || (reachesEnd && file.isTruncated === true);
-  const trackedFrames = deriveLandmarks(frames, mode, file);
+  const trackedFrames = deriveLandmarks(dropObliqueEstimates(frames), mode, file);
   return {
     track: { frames: trackedFrames, truncated },
     view: analyzer.getView() ?? inferView(trackedFrames, settings),

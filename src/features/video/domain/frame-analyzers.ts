@@ -1,10 +1,10 @@
 import type { DecodedFrame } from "../../../core/device/video/types";
 import { isSideView } from "../../../core/measure/body-frame";
 import { findNearest, roundTo } from "../../../core/measure/geometry";
-import type { Landmark } from "../../../core/model/photo";
 import type { Mode, PhotoView, Point, Side } from "../../../core/model/primitives";
 import type { Spot, TrackedFrame } from "../../../core/model/video-track";
-import { detectView } from "../../../core/vision/estimation/detect-view";
+import { detectView, getYawDeg } from "../../../core/vision/estimation/detect-view";
+import { createSkeleton } from "../../../core/vision/estimation/skeleton";
 import { estimateLandmarks } from "../../../core/vision/estimation/estimate-landmarks";
 import type { PixelSource } from "../../../core/vision/pixels";
 import type { PoseDetection, PoseDetector } from "../../../core/vision/pose-detector";
@@ -29,6 +29,9 @@ const RETRY_INTERVAL_MS = 1000;
 
 /** A marker that moves less than this between frames stays sharp. */
 const MIN_BLUR_PX = 10;
+
+/** Further than this from side-on, it is unclear which way the subject faces. */
+const MAX_OBLIQUE_DEG = 75;
 
 function roundPoint<T extends Point>(point: T): T {
   return { ...point, x: roundTo(point.x, 2), y: roundTo(point.y, 2) };
@@ -83,8 +86,8 @@ function createGreenAnalyzer({
       lastAttempt = { timeMs: frame.timeMs, spotCount: markerSpots.length };
       const detection = await withPixels(frame, (pixels) => poseDetector.detect(pixels, signal));
       view ??= toSide(detectView(detection));
-      const estimates: Landmark[] = view ? estimateLandmarks(detection, { view }) : [];
-      const anchors = labelSpots(markerSpots, landmarkKeys, estimates).filter(({ key }) =>
+      const pose = view && { view, estimates: estimateLandmarks(detection, { view }) };
+      const anchors = labelSpots(markerSpots, landmarkKeys, pose).filter(({ key }) =>
         unlabelledKeys.has(key),
       );
       for (const { key } of anchors) unlabelledKeys.delete(key);
@@ -93,7 +96,14 @@ function createGreenAnalyzer({
   };
 }
 
-/** Estimates the landmarks of every frame in which the subject is side-on. */
+function findObliqueView(detection: PoseDetection): Side | undefined {
+  if (detection.landmarks.length === 0) return undefined;
+  const yawDeg = getYawDeg(createSkeleton(detection));
+  if (Math.abs(Math.abs(yawDeg) - 90) > MAX_OBLIQUE_DEG) return undefined;
+  return yawDeg > 0 ? "right" : "left";
+}
+
+/** Estimates the landmarks of every frame in which the subject is turned to one side. */
 function createAutoAnalyzer({
   poseDetector,
   landmarkKeys,
@@ -114,11 +124,20 @@ function createAutoAnalyzer({
       if (detectedView && (isRepeated || !currentView)) currentView = detectedView;
       previous = detection;
 
-      const view = toSide(currentView);
+      const squareView = toSide(currentView);
+      const view = squareView ?? findObliqueView(detection);
+      const faceRects = [...detection.faceRects];
+      if (!view) return { faceRects };
+
       firstSide ??= view;
-      const estimates = view ? estimateLandmarks(detection, { view }) : [];
-      const landmarks = estimates.filter(({ key }) => landmarkKeys.includes(key)).map(roundPoint);
-      return { view, landmarks, faceRects: [...detection.faceRects] };
+      const oblique = !squareView;
+      const landmarks = estimateLandmarks(detection, { view })
+        .filter(({ key }) => landmarkKeys.includes(key))
+        .map((landmark) => ({
+          ...roundPoint(landmark),
+          confirmed: landmark.confirmed && !oblique,
+        }));
+      return { view, oblique, landmarks, faceRects };
     },
   };
 }

@@ -22,7 +22,7 @@ import { addKeyFramePictures, type KeyFrame, selectKeyFrames } from "./key-frame
 import { readTrack } from "./track-file";
 import {
   describeGaps,
-  describeTruncation,
+  describeWarnings,
   describeVideo,
   formatSample,
   formatSeconds,
@@ -112,7 +112,7 @@ export async function createVideoBlocks(
   const seriesList = computeAngleSeries(frames, video);
   const keyFrames = selectKeyFrames(seriesList, frames);
   const picturedFrames = await addKeyFramePictures(services, video, frames, keyFrames);
-  const notes = [describeTruncation(track), describeGaps(video, track), METHOD_NOTE];
+  const notes = [describeWarnings(track), describeGaps(video, track), METHOD_NOTE];
   return [
     createHeadingBlock("Movement"),
     { ...createTextBlock(describeVideo(video, track), { style: "caption" }), keepWithNext: true },

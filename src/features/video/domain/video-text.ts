@@ -11,6 +11,9 @@ import { listVideoLandmarks } from "./video-angles";
 
 const NO_VALUE = "–";
 
+const OBLIQUE_WARNING =
+  "The person is not side-on. Timing and repetitions hold, but the angles are those of the picture, not of the joints.";
+
 export const UNREADABLE_TRACK_MESSAGE = "The stored frames of this video cannot be read.";
 
 export const METHOD_NOTE =
@@ -54,13 +57,19 @@ export function describeFrame(frame: TrackedFrame, video: VideoAnalysis): string
     return frame.landmarks.every(({ confirmed }) => confirmed) ? "Key frame" : "Filled in";
   }
   if (lostNames) return `Lost: ${lostNames}`;
+  if (frame.oblique) return "Not side-on";
   return listUserPoints(frame).length > 0 ? "Corrected" : undefined;
 }
 
-export function describeTruncation({ frames, truncated }: VideoTrack): string | undefined {
-  if (!truncated) return undefined;
+/** What limits the whole analysis: a damaged file or an oblique view. */
+export function describeWarnings({ frames, truncated }: VideoTrack): string | undefined {
   const endTime = formatSeconds(frames.at(-1)?.t ?? 0, 1);
-  return `The video file is cut short or damaged. The frames up to ${endTime} were analysed.`;
+  const warnings = [
+    truncated &&
+      `The video file is cut short or damaged. The frames up to ${endTime} were analysed.`,
+    frames.some(({ oblique }) => oblique) && OBLIQUE_WARNING,
+  ];
+  return warnings.filter(Boolean).join(" ") || undefined;
 }
 
 export function describeGaps(video: VideoAnalysis, { frames }: VideoTrack): string | undefined {

@@ -8,7 +8,7 @@ import { trackMarkers } from "../track-markers";
 const KEYS = ["tragus", "acromion", "trochanter", "knee", "malleolus"];
 
 const toSpots = (points) =>
-  Object.values(points).map((point) => ({ ...point, mass: 1000, faint: false }));
+  Object.values(points).map((point) => ({ ...point, mass: 17_000, faint: false }));
 const toPoints = (landmarks) =>
   Object.fromEntries(landmarks.map(({ key, x, y }) => [key, { x, y }]));
 const omitKeys = (points, ...keys) =>
@@ -100,6 +100,14 @@ test("tracking goes on from a correction, and earlier frames stay as they were",
   ]);
 });
 
+test.each([0, 4])("a point placed beside its marker in frame %i does not end tracking", (index) => {
+  const poses = listSquatPoses(20, 30);
+  const frames = createFrames(poses, 30);
+  const { knee } = poses[index];
+  frames[index].anchors = buildLandmarks({ ...poses[index], knee: { x: knee.x + 60, y: knee.y } });
+  expect(trackPoints(frames).slice(index + 1)).toEqual(poses.slice(index + 1));
+});
+
 test("keeps every label through 1,800 frames", () => {
   const poses = listSquatPoses(1800, 30);
   expect(trackPoints(createFrames(poses, 30))).toEqual(poses);
@@ -125,17 +133,27 @@ test("follows blurred markers that move 50 px a frame and reverse at once", () =
 describe("labelSpots", () => {
   test("labels a deep squat by the pose estimates, and leaves a missing marker out", () => {
     const visiblePoints = omitKeys(poseSquat(1.2), "acromion");
-    const estimates = buildLandmarks(poseSquat(1.2, 420));
-    expect(toPoints(labelSpots(toSpots(visiblePoints), KEYS, estimates))).toEqual(visiblePoints);
+    const estimates = buildLandmarks(poseSquat(1.2, 410));
+    expect(
+      toPoints(labelSpots(toSpots(visiblePoints), KEYS, { view: "right", estimates })),
+    ).toEqual(visiblePoints);
+  });
+
+  test("labels a full set even when one estimate is far off", () => {
+    const points = poseSquat(0.2);
+    const estimates = buildLandmarks({ ...points, malleolus: { x: 550, y: 930 } });
+    expect(toPoints(labelSpots(toSpots(points), KEYS, { view: "right", estimates }))).toEqual(
+      points,
+    );
   });
 
   test("without estimates, labels a full set from the top down", () => {
     const points = poseSquat(0.2);
-    expect(toPoints(labelSpots(toSpots(points).reverse(), KEYS, []))).toEqual(points);
+    expect(toPoints(labelSpots(toSpots(points).reverse(), KEYS))).toEqual(points);
   });
 
   test("without estimates, refuses spots that do not have a body's proportions", () => {
     const points = { ...poseSquat(0), tragus: { x: 900, y: 800 } };
-    expect(labelSpots(toSpots(points), KEYS, [])).toEqual([]);
+    expect(labelSpots(toSpots(points), KEYS)).toEqual([]);
   });
 });

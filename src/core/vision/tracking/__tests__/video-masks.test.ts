@@ -63,3 +63,15 @@ test("a detected face beside the subject does not stand in for the subject's own
   const masks = decideVideoMasks(frames, FRAME_SIZE)[15];
   expect(listFacePoints({ tragus }).filter((point) => !isCovered(masks, point))).toEqual([]);
 });
+
+test("covers a bystander who walks in before the detector sees them", () => {
+  const getFace = (index) => ({ x: 1200 - 35 * index, y: 240 });
+  const frames = buildFrames(20, 10, () => poseSquat(0, 200)).map((frame, index) => ({
+    ...frame,
+    faceRects: index < 8 ? [] : [{ x: getFace(index).x - 40, y: 200, w: 80, h: 80 }],
+  }));
+  const coverage = decideVideoMasks(frames, FRAME_SIZE).map((masks, index) =>
+    isCovered(masks, getFace(index)),
+  );
+  expect(coverage).toEqual(Array(20).fill(true));
+});
