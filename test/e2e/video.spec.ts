@@ -166,7 +166,8 @@ test("a recording without markers is analysed, and says what to do next", async 
   // A busy machine drops nearly every frame of a 1080p recording.
   await page.addInitScript(() => {
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-    navigator.mediaDevices.getUserMedia = () => getUserMedia({ video: { width: 320, height: 240 } });
+    navigator.mediaDevices.getUserMedia = () =>
+      getUserMedia({ video: { width: 320, height: 240 } });
   });
   await openVideoCapture(page);
   await pressButton(page, "Record");
