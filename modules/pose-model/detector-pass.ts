@@ -37,6 +37,11 @@ const MIN_SCORE_LOGIT = 0;
 /** Chins closer than this share of the body's radius, about 20 cm, belong to one person. */
 const SAME_PERSON_SHARE = 0.2;
 
+/** The detector scores furniture and foliage at up to about 0.65. */
+const MIN_TRUSTED_SCORE = 0.75;
+
+export const isTrusted = ({ score }: Candidate) => score >= MIN_TRUSTED_SCORE;
+
 /** In shares of the input's side. */
 function getAnchorCenter(anchorIndex: number): Point {
   let index = anchorIndex;

@@ -3,7 +3,7 @@ import type { Rect, Size } from "../../src/core/model/primitives";
 import { sampleBodyMask } from "../../src/core/vision/estimation/body-mask";
 import type { Crop } from "../../src/core/vision/pose-detector";
 import { createPictureCrop, listTileCrops } from "./crop";
-import { type Candidate, findCandidates } from "./detector-pass";
+import { type Candidate, findCandidates, isTrusted } from "./detector-pass";
 import { getBodyRect, getCandidateHeadRect, getHeadRect } from "./person-rects";
 import { type Pose, readPose } from "./landmark-pass";
 import type { ModelContext } from "./model-runner";
@@ -22,9 +22,6 @@ export interface SearchOptions {
   readonly trackedPoses?: readonly Pose[];
 }
 
-/** The detector scores furniture and foliage at up to about 0.65. */
-const MIN_TRUSTED_SCORE = 0.75;
-
 const MAX_ROUNDS_PER_TILE = 4;
 
 /** About 10 cm. Two poses whose noses are closer are one person. */
@@ -35,11 +32,11 @@ const TRACKED_PROMINENCE_FACTOR = 1.5;
 
 async function readCandidate(
   context: ModelContext,
-  { crop, score }: Candidate,
+  candidate: Candidate,
   { usesSinglePass }: SearchOptions,
 ): Promise<Pose | undefined> {
-  if (!usesSinglePass || score < MIN_TRUSTED_SCORE) return readVerifiedPose(context, crop);
-  const pose = await readPose(context, crop);
+  if (!usesSinglePass || !isTrusted(candidate)) return readVerifiedPose(context, candidate);
+  const pose = await readPose(context, candidate.crop);
   return isConfident(pose) ? pose : undefined;
 }
 
@@ -91,7 +88,7 @@ export async function searchPeople(
     for (const candidate of await findCandidates(context, region, erasedRects)) {
       const pose = await readCandidate(context, candidate, options);
       if (pose && !isDuplicate(pose, poses)) poses.push(pose);
-      if (!pose && candidate.score >= MIN_TRUSTED_SCORE) unverified.push(candidate);
+      if (!pose && isTrusted(candidate)) unverified.push(candidate);
     }
     return poses.length > previousCount;
   }

@@ -2,6 +2,7 @@ import { getDistance, getMidpoint } from "../../src/core/measure/geometry";
 import { parseLandmarkKey } from "../../src/core/measure/landmarks";
 import { getMedian } from "../../src/core/vision/median";
 import { type Crop, type Joint, MIN_POSE_CONFIDENCE } from "../../src/core/vision/pose-detector";
+import { type Candidate, isTrusted } from "./detector-pass";
 import { type Pose, readPose } from "./landmark-pass";
 import type { ModelContext } from "./model-runner";
 
@@ -76,22 +77,25 @@ export function averagePoses(first: Pose, second: Pose): Pose {
 }
 
 /**
- * Reads the mirror image of `firstCrop`, then the crop which that pass asks for. If they agree,
- * returns their average, in which the model's bias towards one side cancels.
+ * Reads the mirror image of the candidate's crop, then the crop which that pass asks for, and
+ * returns their average, in which the model's bias towards one side cancels. Passes that never
+ * agree, as in a dim, deep bend, are accepted only for a trusted candidate.
  */
 export async function readVerifiedPose(
   context: ModelContext,
-  firstCrop: Crop,
+  candidate: Candidate,
 ): Promise<Pose | undefined> {
-  let crop = firstCrop;
+  let { crop } = candidate;
+  let pose: Pose | undefined;
   for (const { cropScale, maxDisagreement } of ATTEMPTS) {
     const mirrored = await readPose(context, scaleCrop(crop, cropScale), true);
     const direct = await readPose(context, scaleCrop(mirrored.nextCrop, cropScale));
-    if (!isConfident(direct)) return undefined;
-    if (isConfident(mirrored) && getDisagreementShare(direct, mirrored) <= maxDisagreement) {
-      return averagePoses(mirrored, direct);
+    if (!isConfident(direct)) break;
+    if (isConfident(mirrored)) {
+      pose = averagePoses(mirrored, direct);
+      if (getDisagreementShare(direct, mirrored) <= maxDisagreement) return pose;
     }
     crop = direct.nextCrop;
   }
-  return undefined;
+  return isTrusted(candidate) ? pose : undefined;
 }

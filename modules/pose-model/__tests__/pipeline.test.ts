@@ -54,3 +54,31 @@ test("leaves the caller's pixels open", async () => {
   await detector.detect(source);
   expect(source.close).not.toHaveBeenCalled();
 });
+
+test.each([
+  { score: 0.9, personCount: 1 },
+  { score: 0.6, personCount: 0 },
+])(
+  "passes that disagree on a candidate scored $score give a personCount of $personCount",
+  async ({ score, personCount }) => {
+    const { detector, runModel } = setUpPipeline();
+    const [boxes, logits] = EMPTY_DETECTOR_OUTPUTS.map((output) => output.slice());
+    boxes.set([0, 0, 45, 45, 0, 60, 0, -20]);
+    logits[0] = Math.log(score / (1 - score));
+    // Every joint is in the crop's corner, so a mirrored pass puts it in the opposite one.
+    const points = new Float32Array(195);
+    points.set([128, 128, 0, 0, 0, 128, 26], 33 * 5);
+    const landmarkOutputs = [
+      points,
+      Float32Array.of(1),
+      new Float32Array(256 * 256),
+      new Float32Array(64 * 64 * 39).fill(-9),
+    ];
+    runModel
+      .mockImplementation(async (model) =>
+        model === "detector" ? EMPTY_DETECTOR_OUTPUTS : landmarkOutputs,
+      )
+      .mockResolvedValueOnce([boxes, logits]);
+    expect(await detector.detect("photo.jpg")).toMatchObject({ personCount });
+  },
+);
