@@ -1,10 +1,10 @@
 import { mkdtemp, rm } from "node:fs/promises";
-import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { chromium, type Page } from "@playwright/test";
-import webpack, { type Configuration, type FileCacheOptions, type Stats } from "webpack";
+import type { Configuration } from "webpack";
 import { CHROMIUM_ARGS, findChromiumPath } from "./chromium";
+import { createAppConfig, runWebpack } from "./run-webpack";
 import { startStaticServer } from "./static-server";
 
 const EXPORTS_GLOBAL = "browserModule";
@@ -23,11 +23,6 @@ export interface BrowserModule<Module> {
   openFile(filePath: string): Promise<string>;
 }
 
-type AppConfig = Omit<Configuration, "cache"> & { cache: FileCacheOptions };
-
-const createAppConfig: (env: { entry: string }) => AppConfig =
-  createRequire(__filename)("../../webpack.config.js");
-
 async function bundleModule(modulePath: string, outputDirectory: string): Promise<void> {
   const appConfig = createAppConfig({ entry: "dev" });
   const config: Configuration = {
@@ -37,10 +32,7 @@ async function bundleModule(modulePath: string, outputDirectory: string): Promis
     cache: { ...appConfig.cache, name: path.basename(modulePath) },
     optimization: { ...appConfig.optimization, minimize: false },
   };
-  const stats = await new Promise<Stats | undefined>((resolve, reject) =>
-    webpack(config, (error, result) => (error ? reject(error) : resolve(result))),
-  );
-  if (stats?.hasErrors()) throw new Error(stats.toString("errors-only"));
+  await runWebpack(config);
 }
 
 function wrapPage<Module>(page: Page): BrowserModule<Module> {

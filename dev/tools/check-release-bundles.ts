@@ -38,6 +38,7 @@ function checkPhoneBundle(platform: "ios" | "android"): void {
     "npx",
     ...["expo", "export:embed", "--platform", platform, "--dev", "false"],
     ...["--bundle-output", bundlePath, "--sourcemap-output", `${bundlePath}.map`],
+    ...["--assets-dest", path.join(OUTPUT_DIRECTORY, platform)],
   );
   assertReleaseSources(platform, readJson(`${bundlePath}.map`).sources);
   runProgram(HERMESC_PATH, "-emit-binary", "-w", "-out", `${bundlePath}.hbc`, bundlePath);
