@@ -8,16 +8,14 @@ import { Screen } from "../../../components/screen";
 import { Section } from "../../../components/section";
 import { Text } from "../../../components/text";
 import type { Mode } from "../../../core/model/primitives";
-import { DEFAULT_SETTINGS, type SessionChoice } from "../../../core/model/settings";
 import type { Storage } from "../../../core/storage/storage";
 import { useStoredData } from "../../../core/storage/use-stored-data";
 import { SPACING } from "../../../theme/tokens";
 import { GuideOffer } from "../../guide/components/guide-offer";
-import { getSettings, updateSettings } from "../../settings/store/settings-store";
+import { updateSettings } from "../../settings/store/settings-store";
 import { useSubject } from "../../subjects/hooks/use-subject";
 import { ProBadge } from "../../subscription/components/pro-badge";
 import { useProGate } from "../../subscription/hooks/use-pro-gate";
-import { canUseTool } from "../../subscription/store/entitlement";
 import { ModePicker } from "../components/mode-picker";
 import { MotionPicker } from "../components/motion-picker";
 import { TEST_ICONS } from "../components/test-icons";
@@ -29,6 +27,7 @@ import {
   toSurveyOption,
 } from "../domain/test-options";
 import { useSessionFlow } from "../hooks/use-session-flow";
+import { getLastSessionChoice } from "../store/session-choice";
 
 const MODE_DESCRIPTIONS: Record<Mode, string> = {
   manual: "You place each point on the photo, guided one by one.",
@@ -44,19 +43,12 @@ async function listCustomOptions(storage: Storage): Promise<TestOption[]> {
   return [...protocols.map(toProtocolOption), ...surveys.map(toSurveyOption)];
 }
 
-/** The last choice, less whatever a lapsed subscription has locked. */
-function getInitialChoice(): SessionChoice {
-  const lastChoice = getSettings().lastSessionChoice;
-  if (!canUseTool(lastChoice.testType)) return DEFAULT_SETTINGS.lastSessionChoice;
-  return canUseTool(lastChoice.mode) ? lastChoice : { ...lastChoice, mode: "manual" };
-}
-
 export function NewSessionScreen({ subjectId }: { readonly subjectId: string }) {
   const subject = useSubject(subjectId);
   const customOptions = useStoredData(listCustomOptions).data ?? [];
   const { runWhenUnlocked } = useProGate();
   const { startSession } = useSessionFlow();
-  const [choice, setChoice] = useState(getInitialChoice);
+  const [choice, setChoice] = useState(getLastSessionChoice);
   if (!subject.data)
     return <RecordFallback isLoading={subject.status === "loading"} recordName="person" />;
 

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type NavigationAction, StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions } from "@react-navigation/native";
 import Camera from "lucide-react-native/icons/camera";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "../../../components/button";
 import { RecordFallback } from "../../../components/fallback-screens";
@@ -10,6 +10,7 @@ import { Notice } from "../../../components/notice";
 import { Screen } from "../../../components/screen";
 import { UnsavedChangesGuard } from "../../../components/unsaved-changes-guard";
 import { useAsyncAction } from "../../../components/use-async-action";
+import { useExitAfterRender } from "../../../components/use-exit-after-render";
 import type { Subject } from "../../../core/model/subject";
 import { useServices } from "../../../core/services";
 import type { SubjectDetails } from "../../../core/storage/subject-repository";
@@ -26,7 +27,7 @@ import { useSubject } from "../hooks/use-subject";
 type NextScreen = "SubjectDetail" | "NewSession";
 
 function SubjectForm({ subject }: { readonly subject?: Subject }) {
-  const navigation = useNavigation();
+  const { isExiting, exitScreen } = useExitAfterRender();
   const { storage } = useServices();
   const units = useSetting("units");
   const [initialSubject] = useState(subject);
@@ -35,10 +36,6 @@ function SubjectForm({ subject }: { readonly subject?: Subject }) {
     resolver: zodResolver(createSubjectFormSchema(units, initialSubject)),
   });
 
-  // Dispatched after a render, by which time the unsaved-changes guard is off.
-  const [exitAction, setExitAction] = useState<NavigationAction>();
-  useEffect(() => exitAction && navigation.dispatch(exitAction), [exitAction, navigation]);
-
   const saving = useAsyncAction(async (details: SubjectDetails, nextScreen: NextScreen) => {
     const { id: subjectId } = initialSubject
       ? await storage.subjects.update(
@@ -46,11 +43,11 @@ function SubjectForm({ subject }: { readonly subject?: Subject }) {
           pickChangedDetails(initialSubject, details),
         )
       : await storage.subjects.create(details);
-    setExitAction(StackActions.popTo(nextScreen, { subjectId }));
+    exitScreen(StackActions.popTo(nextScreen, { subjectId }));
   });
   const submitForm = (nextScreen: NextScreen) =>
     handleSubmit((details) => saving.run(details, nextScreen))();
-  const isBusy = formState.isSubmitting || exitAction !== undefined;
+  const isBusy = formState.isSubmitting || isExiting;
 
   const actionBar = (
     <>
@@ -79,12 +76,9 @@ function SubjectForm({ subject }: { readonly subject?: Subject }) {
     <Screen title={subject ? "Edit person" : "New person"} actionBar={actionBar}>
       <SubjectFields control={control} units={units} isNew={!subject} />
       {subject && (
-        <SubjectActions
-          subject={subject}
-          onDeleted={() => setExitAction(StackActions.popToTop())}
-        />
+        <SubjectActions subject={subject} onDeleted={() => exitScreen(StackActions.popToTop())} />
       )}
-      <UnsavedChangesGuard active={formState.isDirty && !exitAction} />
+      <UnsavedChangesGuard active={formState.isDirty && !isExiting} />
     </Screen>
   );
 }

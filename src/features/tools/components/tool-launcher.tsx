@@ -2,7 +2,8 @@ import { useState } from "react";
 import { ModePicker } from "../../sessions/components/mode-picker";
 import type { TestOption } from "../../sessions/domain/test-options";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
-import { getSettings, updateSettings } from "../../settings/store/settings-store";
+import { getLastSessionChoice } from "../../sessions/store/session-choice";
+import { updateSettings } from "../../settings/store/settings-store";
 import { SubjectPicker } from "../../subjects/components/subject-picker";
 
 interface ToolLauncherProps {
@@ -13,7 +14,7 @@ interface ToolLauncherProps {
 /** Asks for the subject and the mode, then starts the test of `option`. */
 export function ToolLauncher({ option, onClose }: ToolLauncherProps) {
   const { startSession } = useSessionFlow();
-  const [mode, setMode] = useState(getSettings().lastSessionChoice.mode);
+  const [mode, setMode] = useState(getLastSessionChoice().mode);
   const isManualOnly = option.selection.testType === "goniometer";
   const choice = { ...option.selection, mode };
 
