@@ -1,5 +1,6 @@
 import type { Device } from "../device/types";
 import { createId } from "../ids";
+import { MAX_QUERY_KEY_COUNT, splitIntoBatches } from "./batches";
 import { createJournal, type Journal, JOURNAL_KEY, readJournal } from "./journal";
 import { encodeRecord } from "./record-codec";
 import { RecordReader } from "./record-reader";
@@ -67,13 +68,19 @@ export class Database extends RecordReader {
   private async purgeObsolete(journal: Journal): Promise<void> {
     const { reservedPaths, obsoletePaths, obsoleteKeys, isCacheObsolete } = journal;
     if (obsoletePaths.length + obsoleteKeys.length === 0 && !isCacheObsolete) return;
+    let remainingWork = journal;
     try {
-      for (const path of obsoletePaths) await this.device.files.remove(path);
+      // The cache comes first, so that a retry for the files does not empty it again while in use.
       if (isCacheObsolete) await this.device.cache.clear();
-      await this.store.removeMany(obsoleteKeys);
-      await this.store.setMany({ [JOURNAL_KEY]: encodeRecord(createJournal(reservedPaths)) });
+      remainingWork = { ...journal, isCacheObsolete: false };
+      for (const path of obsoletePaths) await this.device.files.remove(path);
+      for (const batch of splitIntoBatches(obsoleteKeys, MAX_QUERY_KEY_COUNT)) {
+        await this.store.removeMany(batch);
+      }
+      remainingWork = createJournal(reservedPaths);
     } catch {
       // The records are already committed, and the stored journal makes the next purge retry.
     }
+    await this.store.setMany({ [JOURNAL_KEY]: encodeRecord(remainingWork) }).catch(() => undefined);
   }
 }

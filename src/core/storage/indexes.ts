@@ -1,4 +1,5 @@
 import type { Subject } from "../model/subject";
+import { isSameJson } from "./merge-changes";
 import type { RecordReader } from "./record-reader";
 import {
   type SessionSummary,
@@ -63,7 +64,7 @@ export async function writeTimelineEntry(
 
   // Most autosaves leave the subject's summary as it was, and so need not touch the index.
   const subjectSummary = summarizeSubject(subject, newTimeline);
-  if (JSON.stringify(subjectSummary) !== JSON.stringify(summarizeSubject(subject, oldTimeline))) {
+  if (!isSameJson(subjectSummary, summarizeSubject(subject, oldTimeline))) {
     await writeIndexEntry(transaction, subject.id, subjectSummary);
   }
 }

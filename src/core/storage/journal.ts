@@ -5,7 +5,7 @@ import { decodeRecord } from "./record-codec";
 export const JOURNAL_KEY = "journal";
 
 const journalSchema = z.object({
-  /** Files that may exist although no record references them yet. */
+  /** Files and directories that may exist although no record references them yet. */
   reservedPaths: z.array(z.string()),
   /** Files and directories that no record references any more. */
   obsoletePaths: z.array(z.string()),

@@ -1,5 +1,8 @@
 type JsonObject = Record<string, unknown>;
 
+export const isSameJson = (a: unknown, b: unknown) =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);
+
 const isObject = (value: unknown): value is JsonObject =>
   typeof value === "object" && value !== null && !Array.isArray(value);
 
@@ -37,7 +40,7 @@ function mergeKeyedArrays(base: JsonObject[], local: JsonObject[], remote: JsonO
  */
 export function mergeChanges<T>(base: T, local: T, remote: T): T {
   if (remote === base) return local;
-  if (local === base || JSON.stringify(local) === JSON.stringify(base)) return remote;
+  if (isSameJson(local, base)) return remote;
   if (isObject(base) && isObject(local) && isObject(remote)) {
     return mergeObjects(base, local, remote) as T;
   }

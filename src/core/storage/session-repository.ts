@@ -5,7 +5,7 @@ import { UserFacingError } from "../text/user-facing-error";
 import type { Database } from "./database";
 import { getSessionDirectory } from "./file-paths";
 import { readTimeline, writeTimelineEntry } from "./indexes";
-import { mergeChanges } from "./merge-changes";
+import { mergeSessionEdits } from "./merge-session-edits";
 import { requireSubject } from "./subject-repository";
 import { summarizeSession } from "./summaries";
 import { SESSIONS } from "./tables";
@@ -39,12 +39,13 @@ async function removeAbandonedDrafts(transaction: Transaction, subject: Subject)
 async function saveSession(transaction: Transaction, edited: Session, base?: Session) {
   const subject = await requireSubject(transaction, edited.subjectId);
   const stored = await transaction.get(SESSIONS, edited.id);
-  if (base && !stored) throw new UserFacingError("This assessment has been deleted.");
+  const isDeleted = base && !stored && !(await transaction.has(SESSIONS, edited.id));
+  if (isDeleted) throw new UserFacingError("This assessment has been deleted.");
 
   if (!stored) await removeAbandonedDrafts(transaction, subject);
 
   const isConcurrent = base && stored && stored.updatedAt !== base.updatedAt;
-  const merged = isConcurrent ? mergeChanges(base, edited, stored) : edited;
+  const merged = isConcurrent ? mergeSessionEdits(base, edited, stored) : edited;
   const session = recalculateSession({ ...merged, updatedAt: getNextUpdateTime(stored) });
   transaction.put(SESSIONS, session.id, session);
   transaction.replaceFiles(stored ? listSessionFiles(stored) : [], listSessionFiles(session));

@@ -47,7 +47,7 @@ export class Transaction extends RecordReader {
     this.pendingTexts.set(QUARANTINE_PREFIX + key, TOMBSTONE);
   }
 
-  /** Marks `paths` for deletion at the next launch, unless a record references them by then. */
+  /** Marks files or directories for deletion at the next launch, unless `replaceFiles` claims them. */
   reserveFiles(paths: readonly string[]): void {
     const { journal } = this;
     for (const path of paths) this.reservedPaths.add(path);
@@ -57,8 +57,9 @@ export class Transaction extends RecordReader {
     );
   }
 
-  isReserved(path: string): boolean {
-    return this.reservedPaths.has(path);
+  /** True when the journal lists `path` for deletion, as reserved or as obsolete. */
+  isUnreferenced(path: string): boolean {
+    return this.reservedPaths.has(path) || this.journal.obsoletePaths.includes(path);
   }
 
   /** Declares that a record which referenced `oldPaths` now references `newPaths`. */

@@ -1,9 +1,11 @@
 import { produce } from "immer";
+import { storeVideoSession } from "../../../../test/support/backups";
 import {
   createMemoryServices,
   storeSampleSession,
   storeSubject,
 } from "../../../../test/support/builders";
+import { SUBJECTS } from "../tables";
 
 let device, storage, subject, session;
 
@@ -46,6 +48,17 @@ test("erasing everything leaves only an empty journal", async () => {
   ]);
 });
 
+test("no query has more keys than the 999 variables of SQLite before Android 12", async () => {
+  const { keyValueStore } = device;
+  const text = keyValueStore.entries.get(`subject/${subject.id}`);
+  for (let index = 0; index < 1000; index++) keyValueStore.entries.set(`subject/${index}`, text);
+  const spies = ["getMany", "removeMany"].map((name) => jest.spyOn(keyValueStore, name));
+  expect(await storage.database.getAll(SUBJECTS)).toHaveLength(1001);
+  await storage.eraseAll();
+  const keyCounts = spies.flatMap(({ mock }) => mock.calls.map(([keys]) => keys.length));
+  expect(Math.max(...keyCounts)).toBeLessThanOrEqual(999);
+});
+
 test("an invalid record is refused instead of being stored", async () => {
   await expect(storage.subjects.update(subject.id, { heightCm: NaN })).rejects.toThrow();
   expect((await storage.subjects.get(subject.id)).heightCm).toBe(170);
@@ -76,6 +89,12 @@ describe("an unreadable record", () => {
     expect(await storage.database.listQuarantined()).toMatchObject([
       { text: '{"format":99}', isReplaced: true },
     ]);
+  });
+
+  test("is repaired by saving the copy that is open", async () => {
+    corruptRecord(`session/${session.id}`);
+    await storage.sessions.save({ ...session, conclusion: "Reviewed" }, session);
+    expect((await storage.sessions.get(session.id)).conclusion).toBe("Reviewed");
   });
 
   test("is rebuilt when it is an index", async () => {
@@ -115,6 +134,26 @@ describe("with two tabs open", () => {
     const cropped = await saveEdit((draft) => (draft.photos[0].uri = "subjects/cropped.jpg"));
     const saved = await saveEdit((draft) => (draft.photos[0].landmarks[0].x = 222));
     expect(saved.photos[0]).toEqual(cropped.photos[0]);
+  });
+
+  test("a view that both tabs photographed keeps the later photo", async () => {
+    const retakePhoto = (id) => saveEdit((draft) => (draft.photos[0].id = id));
+    await retakePhoto("earlier");
+    const { photos } = await retakePhoto("later");
+    expect(photos.filter(({ view }) => view === "front")).toMatchObject([{ id: "later" }]);
+  });
+
+  test("an unmasked result video is dropped once the other tab has turned the mask on", async () => {
+    const base = await storeVideoSession({ device, storage }, subject.id, {
+      maskEnabled: false,
+      resultMasked: false,
+      resultUri: undefined,
+    });
+    const saveVideo = (changes) =>
+      storage.sessions.save({ ...base, videos: [{ ...base.videos[0], ...changes }] }, base);
+    await saveVideo({ maskEnabled: true, resultMasked: true, resultUri: "subjects/masked.mp4" });
+    const saved = await saveVideo({ resultUri: "subjects/unmasked.mp4" });
+    expect(saved.videos[0].resultUri).toBeUndefined();
   });
 
   test("a stale tab does not bring back a deleted session", async () => {

@@ -2,6 +2,7 @@ import type { FileStore } from "../../../core/device/files/types";
 import { createExportPath } from "../../../core/device/share/export-path";
 import type { ExportFile } from "../../../core/device/share/types";
 import type { StorageServices } from "../../../core/services";
+import { splitIntoBatches } from "../../../core/storage/batches";
 import { UserFacingError } from "../../../core/text/user-facing-error";
 import type { Codebook } from "./codebook";
 import { formatCsvHeader, formatCsvRows } from "./csv-format";
@@ -27,10 +28,10 @@ function createCsvFile(tableTitle: string, person?: string): ExportFile {
   return { cachePath: createExportPath(title, "csv"), mimeType: "text/csv" };
 }
 
-function splitIntoBatches(group: SubjectSessions): SubjectSessions[] {
-  return Array.from({ length: Math.ceil(group.sessionIds.length / BATCH_SIZE) }, (_, index) => ({
+function splitGroup(group: SubjectSessions): SubjectSessions[] {
+  return splitIntoBatches(group.sessionIds, BATCH_SIZE).map((sessionIds) => ({
     ...group,
-    sessionIds: group.sessionIds.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+    sessionIds,
   }));
 }
 
@@ -73,7 +74,7 @@ export async function writeCsvFiles(
   const totalCount = countSessions(groups);
   let writtenCount = 0;
   try {
-    for (const batch of groups.flatMap(splitIntoBatches)) {
+    for (const batch of groups.flatMap(splitGroup)) {
       const sources = await readBatch(services, batch, codebook);
       for (const output of outputs) {
         let text = "";
