@@ -5,11 +5,13 @@ import type { ExportFile } from "../../../core/device/share/types";
 import { createId } from "../../../core/ids";
 import type { Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
-import { listSettingsFiles } from "../../../core/model/settings";
-import { listVideoFiles } from "../../../core/model/video-analysis";
+import type { Subject } from "../../../core/model/subject";
+import type { VideoAnalysis } from "../../../core/model/video-analysis";
 import type { AppServices } from "../../../core/services";
 import { FORMAT_VERSION } from "../../../core/storage/record-codec";
-import { getTimestamp } from "../../../core/text/dates";
+import type { Storage } from "../../../core/storage/storage";
+import { formatDate, getTimestamp } from "../../../core/text/dates";
+import { UserFacingError } from "../../../core/text/user-facing-error";
 import { ensureFacesDetected } from "../../placement/store/face-detection";
 import { MAX_PHOTO_SIDE_PX } from "../../sessions/domain/create-photo";
 import { readCaseload, removePicture, toArchivableSession } from "./backup-contents";
@@ -20,6 +22,12 @@ import {
   MANIFEST_ENTRY,
   normalizePassword,
 } from "./backup-format";
+
+async function maskPhoto(services: AppServices, sessionId: string, storedPhoto: Photo) {
+  const photo = await ensureFacesDetected(services, sessionId, storedPhoto);
+  const { bytes } = await renderMaskedPicture(services.device, photo, MAX_PHOTO_SIDE_PX);
+  return { bytes, faceRects: photo.faceRects };
+}
 
 /** Collects the entries of an archive in a cache directory. */
 class BackupStaging {
@@ -33,34 +41,77 @@ class BackupStaging {
     return this.services.device.cache.write(`${this.directory}/${entryPath}`, content);
   }
 
-  async addStoredFiles(filePaths: readonly string[]): Promise<void> {
+  /** Returns `filePath`, or undefined when its file is missing, which must not block the backup. */
+  async addStoredFile(filePath: string | undefined): Promise<string | undefined> {
     const { cache, files } = this.services.device;
-    for (const filePath of filePaths) {
-      this.entryPaths.push(getFileEntry(filePath));
-      await cache.copyFrom(
-        await files.getUri(filePath),
-        `${this.directory}/${getFileEntry(filePath)}`,
-      );
-    }
+    if (!filePath || !(await files.exists(filePath))) return undefined;
+    const entryPath = getFileEntry(filePath);
+    this.entryPaths.push(entryPath);
+    await cache.copyFrom(await files.getUri(filePath), `${this.directory}/${entryPath}`);
+    return filePath;
   }
 
   /** Adds the files of `storedSession` and returns the record that describes them. */
-  async addSession(storedSession: Session): Promise<Session> {
+  async addSession(subject: Subject, storedSession: Session): Promise<Session> {
     const session = toArchivableSession(storedSession);
     const photos: Photo[] = [];
-    for (const photo of session.photos) photos.push(await this.addPhoto(session.id, photo));
-    await this.addStoredFiles(session.videos.flatMap(listVideoFiles));
-    return { ...session, photos };
+    for (const photo of session.photos) photos.push(await this.addPhoto(subject, session, photo));
+    const videos: VideoAnalysis[] = [];
+    for (const video of session.videos) {
+      const framesUri = await this.addStoredFile(video.framesUri);
+      const resultUri = await this.addStoredFile(video.resultUri);
+      videos.push({ ...video, framesUri, resultUri });
+    }
+    return { ...session, photos, videos };
   }
 
-  private async addPhoto(sessionId: string, storedPhoto: Photo): Promise<Photo> {
+  private async addPhoto(subject: Subject, session: Session, photo: Photo): Promise<Photo> {
     const { device } = this.services;
-    const path = storedPhoto.uri;
-    if (!path || !(await device.files.exists(path))) return removePicture(storedPhoto);
-    const photo = await ensureFacesDetected(this.services, sessionId, storedPhoto);
-    const { bytes } = await renderMaskedPicture(device, photo, MAX_PHOTO_SIDE_PX);
-    await this.addEntry(getFileEntry(path), bytes);
-    return { ...photo, maskFixed: true };
+    if (!photo.uri || !(await device.files.exists(photo.uri))) return removePicture(photo);
+    const { bytes, faceRects } = await maskPhoto(this.services, session.id, photo).catch(
+      (cause: unknown) => {
+        throw new UserFacingError(
+          `A photo of ${subject.name} from ${formatDate(session.date)} could not be masked. Try again, or retake or delete it.`,
+          { cause },
+        );
+      },
+    );
+    await this.addEntry(getFileEntry(photo.uri), bytes);
+    return { ...photo, faceRects, maskFixed: true };
+  }
+}
+
+async function stageBackup(
+  storage: Storage,
+  staging: BackupStaging,
+  onProgress?: (progress: number) => void,
+): Promise<void> {
+  const caseload = await readCaseload(storage);
+  const { logoUri, bannerUri, contactText } = await storage.settings.get();
+  const manifest: BackupManifest = {
+    format: FORMAT_VERSION,
+    createdAt: getTimestamp(),
+    subjectIds: caseload.map(({ subject }) => subject.id),
+    surveys: await storage.surveys.list(),
+    protocols: await storage.protocols.list(),
+    branding: {
+      logoUri: await staging.addStoredFile(logoUri),
+      bannerUri: await staging.addStoredFile(bannerUri),
+      contactText,
+    },
+  };
+  await staging.addEntry(MANIFEST_ENTRY, JSON.stringify(manifest));
+
+  // The last step is the encryption.
+  const stepCount = caseload.flatMap(({ sessions }) => sessions).length + 1;
+  let finishedStepCount = 0;
+  for (const { subject, sessions: storedSessions } of caseload) {
+    const sessions: Session[] = [];
+    for (const session of storedSessions) {
+      sessions.push(await staging.addSession(subject, session));
+      onProgress?.(++finishedStepCount / stepCount);
+    }
+    await staging.addEntry(getSubjectEntry(subject.id), JSON.stringify({ subject, sessions }));
   }
 }
 
@@ -70,45 +121,27 @@ export async function createBackup(
   password: string,
   onProgress?: (progress: number) => void,
 ): Promise<ExportFile> {
-  const { device, storage } = services;
-  const caseload = await readCaseload(storage);
-  const settings = await storage.settings.get();
-  const { logoUri, bannerUri, contactText } = settings;
-  const manifest: BackupManifest = {
-    format: FORMAT_VERSION,
-    createdAt: getTimestamp(),
-    subjectIds: caseload.map(({ subject }) => subject.id),
-    surveys: await storage.surveys.list(),
-    protocols: await storage.protocols.list(),
-    branding: { logoUri, bannerUri, contactText },
-  };
-
+  const { archiver, cache } = services.device;
   const staging = new BackupStaging(services);
-  // The last step is the encryption.
-  const stepCount = caseload.flatMap(({ sessions }) => sessions).length + 1;
-  let finishedStepCount = 0;
+  const { directory, entryPaths } = staging;
+  const archivePath = createExportPath(`Aplomb backup ${moment().format("YYYY-MM-DD")}`, "zip");
   try {
-    await staging.addEntry(MANIFEST_ENTRY, JSON.stringify(manifest));
-    await staging.addStoredFiles(listSettingsFiles(settings));
-    for (const { subject, sessions: storedSessions } of caseload) {
-      const sessions: Session[] = [];
-      for (const session of storedSessions) {
-        sessions.push(await staging.addSession(session));
-        onProgress?.(++finishedStepCount / stepCount);
-      }
-      await staging.addEntry(getSubjectEntry(subject.id), JSON.stringify({ subject, sessions }));
+    await stageBackup(services.storage, staging, onProgress);
+    // A deletion empties the cache, and a phone would zip the remaining entries without an error.
+    if (!(await cache.exists(`${directory}/${entryPaths[0]}`))) {
+      throw new UserFacingError("Your data changed during the backup. Start it again.");
     }
-
-    const archivePath = createExportPath(`Aplomb backup ${moment().format("YYYY-MM-DD")}`, "zip");
-    const { directory, entryPaths } = staging;
-    await device.archiver.createArchive({
+    await archiver.createArchive({
       directory,
       entryPaths,
       archivePath,
       password: normalizePassword(password),
     });
     return { cachePath: archivePath, mimeType: "application/zip" };
+  } catch (error) {
+    await cache.remove(archivePath);
+    throw error;
   } finally {
-    await device.cache.remove(staging.directory);
+    await cache.remove(directory);
   }
 }

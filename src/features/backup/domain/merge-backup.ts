@@ -27,11 +27,17 @@ export function mergeSession(local: Session | undefined, archived: Session): Ses
   const keptVideos = local.videos.filter(
     (video) => video.uri || !archived.videos.some(({ stepId }) => stepId === video.stepId),
   );
+  // A photo that changed view elsewhere would otherwise be here twice, with one file.
+  const archivedPhotos = archived.photos.filter(
+    (photo) => !local.photos.some(({ id, slotId }) => id === photo.id && slotId !== photo.slotId),
+  );
+  const findArchived = ({ slotId }: Photo) =>
+    archivedPhotos.find((photo) => photo.slotId === slotId);
   return recalculateSession({
     ...archived,
     photos: [
-      ...local.photos.map((photo) => mergePhoto(photo, findSlotPhoto(archived, photo.slotId))),
-      ...archived.photos.filter((photo) => !findSlotPhoto(local, photo.slotId)),
+      ...local.photos.map((photo) => mergePhoto(photo, findArchived(photo))),
+      ...archivedPhotos.filter((photo) => !findSlotPhoto(local, photo.slotId)),
     ],
     videos: [
       ...keptVideos,

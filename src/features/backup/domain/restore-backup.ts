@@ -1,10 +1,7 @@
 import { listSessionFiles, type Session } from "../../../core/model/session";
-import { listSettingsFiles } from "../../../core/model/settings";
-import type { Subject } from "../../../core/model/subject";
 import type { StorageServices } from "../../../core/services";
 import { readSubjectIndex, readTimeline, sortNewestFirst } from "../../../core/storage/indexes";
-import type { RecordReader } from "../../../core/storage/record-reader";
-import { readSettings, writeSettings } from "../../../core/storage/settings-repository";
+import { writeSettings } from "../../../core/storage/settings-repository";
 import { summarizeSession, summarizeSubject } from "../../../core/storage/summaries";
 import {
   PROTOCOLS,
@@ -18,81 +15,57 @@ import {
 } from "../../../core/storage/tables";
 import type { Transaction } from "../../../core/storage/transaction";
 import { UserFacingError } from "../../../core/text/user-facing-error";
-import { THUMBNAIL_SIDE_PX } from "../../sessions/domain/create-photo";
-import { getFileEntry, type SubjectRecords } from "./backup-format";
-import { isNewer, mergeSession } from "./merge-backup";
+import { isNewer } from "./merge-backup";
 import type { OpenBackup } from "./open-backup";
+import {
+  type FileReservation,
+  removeUnreferencedFiles,
+  reserveMissingFiles,
+  restoreFiles,
+} from "./restore-files";
+import {
+  needsSameFiles,
+  planRestore,
+  type RestorePlan,
+  type SessionPlan,
+  type SubjectPlan,
+} from "./restore-plan";
 
-interface SubjectPlan {
-  readonly subject: Subject;
-  readonly isNew: boolean;
-  readonly changes: readonly { readonly session: Session; readonly oldPaths: string[] }[];
-}
-
-async function planSubject(
-  reader: RecordReader,
-  { subject, sessions }: SubjectRecords,
-): Promise<SubjectPlan> {
-  const localSubject = await reader.get(SUBJECTS, subject.id);
-  const localSessions = await reader.getMany(
-    SESSIONS,
-    sessions.map(({ id }) => id),
+/** Sets `maskFixed` by where each file came from, so that no original passes for a masked copy. */
+function applyMaskState({ local, merged }: SessionPlan, restoredPaths: Set<string>): Session {
+  const isMasked = (path: string) =>
+    restoredPaths.has(path) ||
+    (local?.photos ?? []).some(({ uri, maskFixed }) => uri === path && maskFixed);
+  const photos = merged.photos.map((photo) =>
+    photo.uri ? { ...photo, maskFixed: isMasked(photo.uri) } : photo,
   );
-  return {
-    subject: localSubject && !isNewer(subject, localSubject) ? localSubject : subject,
-    isNew: !localSubject,
-    changes: sessions.flatMap((archived) => {
-      const local = localSessions.find(({ id }) => id === archived.id);
-      if (!isNewer(archived, local)) return [];
-      return {
-        session: mergeSession(local, archived),
-        oldPaths: local ? listSessionFiles(local) : [],
-      };
-    }),
-  };
-}
-
-async function planRestore(reader: RecordReader, { manifest, caseload }: OpenBackup) {
-  const subjectPlans: SubjectPlan[] = [];
-  for (const records of caseload) subjectPlans.push(await planSubject(reader, records));
-
-  // Branding fills only what this device has not set.
-  const settings = await readSettings(reader);
-  const branding = {
-    logoUri: settings.logoUri ?? manifest.branding.logoUri,
-    bannerUri: settings.bannerUri ?? manifest.branding.bannerUri,
-    contactText: settings.contactText || manifest.branding.contactText,
-  };
-
-  const changes = subjectPlans.flatMap((plan) => plan.changes);
-  const sessions = changes.map(({ session }) => session);
-  const oldPaths = new Set([
-    ...listSettingsFiles(settings),
-    ...changes.flatMap((change) => change.oldPaths),
-  ]);
-  const newPaths = [...listSettingsFiles(branding), ...sessions.flatMap(listSessionFiles)].filter(
-    (path) => !oldPaths.has(path),
-  );
-  return { subjectPlans, branding, sessions, newPaths };
+  return { ...merged, photos };
 }
 
 async function writeSubjectPlan(
   transaction: Transaction,
-  { subject, isNew, changes }: SubjectPlan,
+  { subject, sessionPlans }: SubjectPlan,
+  restoredPaths: Set<string>,
 ) {
-  const oldTimeline = isNew
-    ? ((await transaction.get(TIMELINES, subject.id)) ?? [])
-    : await readTimeline(transaction, subject.id);
+  const changedPlans = sessionPlans.filter(
+    ({ local, merged, paths }) => merged !== local || paths.some((path) => restoredPaths.has(path)),
+  );
+  const isStored = await transaction.has(SUBJECTS, subject.id);
+  const oldTimeline = isStored ? await readTimeline(transaction, subject.id) : [];
   const summariesById = new Map(oldTimeline.map((summary) => [summary.id, summary]));
-  for (const { session, oldPaths } of changes) {
+  for (const plan of changedPlans) {
+    const session = applyMaskState(plan, restoredPaths);
     transaction.put(SESSIONS, session.id, session);
-    transaction.replaceFiles(oldPaths, listSessionFiles(session));
+    transaction.replaceFiles(
+      plan.local ? listSessionFiles(plan.local) : [],
+      listSessionFiles(session),
+    );
     summariesById.set(session.id, summarizeSession(session));
   }
   const timeline = sortNewestFirst([...summariesById.values()]);
   transaction.put(SUBJECTS, subject.id, subject);
   transaction.put(TIMELINES, subject.id, timeline);
-  return summarizeSubject(subject, timeline);
+  return { summary: summarizeSubject(subject, timeline), changedCount: changedPlans.length };
 }
 
 async function writeNewerRecords<T extends { id: string; updatedAt: string }>(
@@ -106,40 +79,24 @@ async function writeNewerRecords<T extends { id: string; updatedAt: string }>(
   }
 }
 
-/** Moves the new files out of the extracted backup, except for those that already exist. */
-async function restoreFiles(
-  { device, storage }: StorageServices,
-  backup: OpenBackup,
-  onProgress?: (progress: number) => void,
-) {
-  const { files, cache, pictures } = device;
-  const { sessions, newPaths } = await planRestore(storage.database, backup);
-
-  const missingPaths: string[] = [];
-  await storage.database.transact(async (transaction) => {
-    for (const path of newPaths) {
-      // A reserved file is left from a failed restore. Any other is a quarantined session's original.
-      if (transaction.isReserved(path)) await files.remove(path);
-      if (!(await files.exists(path))) missingPaths.push(path);
-    }
-    transaction.reserveFiles(missingPaths);
-  });
-
-  const photoPathsByThumbnail = new Map(
-    sessions.flatMap(({ photos }) => photos.map((photo) => [photo.thumbnailUri, photo.uri])),
-  );
-  for (const [index, path] of missingPaths.entries()) {
-    // A photo precedes its thumbnail in the list.
-    const photoPath = photoPathsByThumbnail.get(path);
-    const stagedPath = `${backup.directory}/${getFileEntry(path)}`;
-    const source = photoPath
-      ? await pictures.transform(await files.getUri(photoPath), { maxSidePx: THUMBNAIL_SIDE_PX })
-      : { uri: await cache.getUri(stagedPath) };
-    await files.moveFrom(source.uri, path);
-    await cache.remove(stagedPath);
-    onProgress?.((index + 1) / missingPaths.length);
+/** Returns the number of sessions that were added or updated. */
+async function writePlan(
+  transaction: Transaction,
+  { subjectPlans, branding }: RestorePlan,
+  { missingPaths, reservedPaths }: FileReservation,
+): Promise<number> {
+  const restoredPaths = new Set(missingPaths);
+  const index = new Map((await readSubjectIndex(transaction)).map((entry) => [entry.id, entry]));
+  let sessionCount = 0;
+  for (const plan of subjectPlans) {
+    const { summary, changedCount } = await writeSubjectPlan(transaction, plan, restoredPaths);
+    index.set(summary.id, summary);
+    sessionCount += changedCount;
   }
-  return { presentPaths: new Set(newPaths), restoredPaths: new Set(missingPaths) };
+  transaction.put(SUBJECT_INDEX, SINGLETON_ID, [...index.values()]);
+  transaction.replaceFiles([], reservedPaths);
+  await writeSettings(transaction, branding);
+  return sessionCount;
 }
 
 /**
@@ -147,31 +104,32 @@ async function restoreFiles(
  * Consumes the extracted files. Returns the number of sessions that were added or updated.
  */
 export async function restoreBackup(
-  services: StorageServices,
+  { device, storage: { database } }: StorageServices,
   backup: OpenBackup,
   onProgress?: (progress: number) => void,
 ): Promise<number> {
-  const { presentPaths, restoredPaths } = await restoreFiles(services, backup, onProgress);
-
-  return services.storage.database.transact(async (transaction) => {
-    const { subjectPlans, branding, sessions, newPaths } = await planRestore(transaction, backup);
-    if (!newPaths.every((path) => presentPaths.has(path))) {
-      throw new UserFacingError("Your data changed during the restore. Start it again.");
-    }
-    for (const photo of sessions.flatMap(({ photos }) => photos)) {
-      const isKeptOriginal =
-        photo.uri && presentPaths.has(photo.uri) && !restoredPaths.has(photo.uri);
-      if (isKeptOriginal) photo.maskFixed = false;
-    }
-
-    const index = new Map((await readSubjectIndex(transaction)).map((entry) => [entry.id, entry]));
-    for (const plan of subjectPlans)
-      index.set(plan.subject.id, await writeSubjectPlan(transaction, plan));
-    transaction.put(SUBJECT_INDEX, SINGLETON_ID, [...index.values()]);
-
-    await writeNewerRecords(transaction, SURVEYS, backup.manifest.surveys);
-    await writeNewerRecords(transaction, PROTOCOLS, backup.manifest.protocols);
-    await writeSettings(transaction, branding);
-    return sessions.length;
-  });
+  const initialPlan = await planRestore(database, backup);
+  const reservation = await database.transact((transaction) =>
+    reserveMissingFiles(transaction, device.files, initialPlan),
+  );
+  try {
+    await restoreFiles(device, backup, reservation.missingPaths, onProgress);
+    return await database.transact(async (transaction) => {
+      const plan = await planRestore(transaction, backup);
+      if (!needsSameFiles(plan, initialPlan)) {
+        throw new UserFacingError("Your data changed during the restore. Start it again.");
+      }
+      await writeNewerRecords(transaction, SURVEYS, backup.manifest.surveys);
+      await writeNewerRecords(transaction, PROTOCOLS, backup.manifest.protocols);
+      return writePlan(transaction, plan, reservation);
+    });
+  } catch (error) {
+    // A full device needs the space back now. If this fails too, the next launch sweeps the files.
+    await database
+      .transact((transaction) =>
+        removeUnreferencedFiles(transaction, device.files, reservation.reservedPaths),
+      )
+      .catch(() => undefined);
+    throw error;
+  }
 }
