@@ -18,7 +18,7 @@ export interface Pose {
   readonly nextCrop: Crop;
 }
 
-export const LANDMARK_RESOLUTION = 256;
+const LANDMARK_RESOLUTION = 256;
 const MIN_INPUT_VALUE = 0;
 
 const JOINT_INDICES: Readonly<Record<PairedJoint, readonly [left: number, right: number]>> = {

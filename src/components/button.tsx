@@ -45,7 +45,13 @@ export function Button(props: ButtonProps) {
     >
       {loading && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {Icon && !loading && <Icon size={compact ? 18 : SIZES.icon} color={palette[tone]} />}
-      <Text variant={compact ? "label" : "heading"} tone={tone} centered style={LAYOUT.shrink}>
+      <Text
+        variant={compact ? "label" : "heading"}
+        tone={tone}
+        centered
+        maxFontSizeMultiplier={compact ? 1.4 : 2}
+        style={LAYOUT.shrink}
+      >
         {label}
       </Text>
     </Touchable>

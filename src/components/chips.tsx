@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: 1,
   },
-  fill: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADII.field },
+  fill: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.xs, borderRadius: RADII.field },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -33,7 +33,12 @@ function Header({ title, subtitle, isTab, headerActions }: ScreenProps) {
         <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
       )}
       <Column fill>
-        <Text role="heading" variant={isTab ? "title" : "heading"} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isTab ? "title" : "heading"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -17,6 +17,7 @@ export function Text({ variant = "body", tone = "text", centered, style, ...prop
   const color = usePalette()[tone];
   return (
     <PaperText
+      maxFontSizeMultiplier={2}
       {...props}
       style={[TEXT_STYLES[variant], { color }, centered && { textAlign: "center" }, style]}
     />

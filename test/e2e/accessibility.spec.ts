@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { STARTER_PROTOCOLS } from "../../src/features/protocols/domain/starter-protocols";
 import { createSession, planProtocol } from "../../src/features/sessions/domain/create-session";
 import { buildSession, storeSampleSession, storeSubject } from "../support/builders";
+import { pressButton } from "./support/actions";
 import { seedStorage } from "./support/browser-storage";
 import { expect, test } from "./support/test";
 
@@ -69,6 +70,23 @@ test("onboarding is accessible", async ({ page }) => {
   await page.goto("/");
   await page.getByRole("heading", { level: 1 }).waitFor();
   expect(await listAccessibilityFaults(page)).toEqual([]);
+});
+
+test("the tabs and the person picker stay accessible after navigation", async ({ page }) => {
+  await seedStorage(page, storeSubject);
+  await page.goto("/");
+  for (const name of ["Tools", "Settings", "Home", "Assess"]) {
+    await pressButton(page, name);
+    await page.waitForLoadState("networkidle");
+    await page.getByRole("heading", { level: 1 }).last().waitFor();
+    expect.soft(await listAccessibilityFaults(page), name).toEqual([]);
+  }
+});
+
+test("the space bar selects a choice", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("radio", { name: "Fern" }).press("Space");
+  await expect(page.getByRole("radio", { name: "Fern" })).toBeChecked();
 });
 
 for (const { theme, viewport } of CONFIGURATIONS) {

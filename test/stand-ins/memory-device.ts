@@ -15,7 +15,7 @@ export function createMemoryKeyValueStore(entries = new Map()) {
 }
 
 /** `entries` maps each path to its bytes. `temporaryFiles` maps each temporary URI to its bytes. */
-export function createMemoryFileStore(entries = new Map(), temporaryFiles = new Map()) {
+function createMemoryFileStore(entries = new Map(), temporaryFiles = new Map()) {
   async function readBytes(path) {
     if (!entries.has(path)) throw new Error(`File not found: ${path}`);
     return entries.get(path);

@@ -2,7 +2,7 @@ import { imageDimensionsFromData } from "image-dimensions";
 import { UserFacingError } from "../../text/user-facing-error";
 import type { Pictures, TemporaryPicture, TransformOptions } from "./types";
 
-export const MAX_IMPORT_MEGAPIXELS = 80;
+const MAX_IMPORT_MEGAPIXELS = 80;
 
 /** Enough to reach a JPEG's frame header behind its EXIF, ICC and XMP segments. */
 const HEADER_BYTE_COUNT = 256 * 1024;

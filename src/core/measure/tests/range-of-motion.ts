@@ -55,7 +55,7 @@ function defineMovementMeasure(motion: Motion, movement: Movement, side?: Side):
   };
 }
 
-export function getMovementSlotId(movement: Movement, side?: Side): string {
+function getMovementSlotId(movement: Movement, side?: Side): string {
   return side ? `${movement.key}-${side}` : movement.key;
 }
 

@@ -32,7 +32,7 @@ export function ThemePicker() {
             >
               {isSelected && <Check size={18} strokeWidth={3} color={onPrimary} />}
             </Column>
-            <Text variant="label" style={{ color: text }}>
+            <Text variant="label" maxFontSizeMultiplier={1.2} style={{ color: text }}>
               {name}
             </Text>
           </Touchable>

@@ -47,15 +47,16 @@ function AssessCard({ subjects }: CaseloadProps) {
 }
 
 export function CaseloadOverview({ subjects }: CaseloadProps) {
-  const counts = {
-    People: subjects.length,
-    Assessments: subjects.reduce((sum, subject) => sum + subject.sessionCount, 0),
-    "With drafts": subjects.filter((subject) => subject.hasDraft).length,
-  };
+  const sessionCount = subjects.reduce((sum, subject) => sum + subject.sessionCount, 0);
+  const counters = [
+    { label: subjects.length === 1 ? "Person" : "People", count: subjects.length },
+    { label: sessionCount === 1 ? "Assessment" : "Assessments", count: sessionCount },
+    { label: "With a draft", count: subjects.filter((subject) => subject.hasDraft).length },
+  ];
   return (
     <Column gap="sm">
       <Row gap="sm" wrap>
-        {Object.entries(counts).map(([label, count]) => (
+        {counters.map(({ label, count }) => (
           <Card key={label} accessible style={styles.counter}>
             <Text variant="title">{count}</Text>
             <Text variant="caption" tone="muted">

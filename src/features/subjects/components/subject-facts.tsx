@@ -27,7 +27,7 @@ export function SubjectFacts({ subject }: { readonly subject: Subject }) {
       <Row gap="sm" align="stretch" wrap>
         <Fact label="Height" value={heightCm ? formatHeight(heightCm, units) : undefined} />
         <Fact label="Born" value={birthYear?.toString()} />
-        <Fact label="Consent" value={consentDate ? formatDate(consentDate) : "Not recorded"} />
+        <Fact label="Consent" value={consentDate && formatDate(consentDate)} />
       </Row>
       {notes ? (
         <Card style={styles.fact}>

@@ -49,10 +49,11 @@ export function HomeScreen() {
         />
       )}
       <QuarantineNotice />
-      {subjects.length > 0 && (
+      {/* A search hides these two, so that its results stay above the keyboard. */}
+      {!query && subjects.length > 0 && (
         <CaseloadOverview subjects={subjects.filter(({ archived }) => !archived)} />
       )}
-      <TipCard />
+      {!query && <TipCard />}
       {subjects.length > 0 && (
         <Section title="People">
           <SearchField label="Search people" value={query} onChangeText={setQuery} />
