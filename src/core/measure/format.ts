@@ -25,6 +25,8 @@ export const VIEW_LABELS: Readonly<Record<PhotoView, string>> = {
   custom: "Photo",
 };
 
+export const SIDE_LABELS: Readonly<Record<Side, string>> = { left: "Left", right: "Right" };
+
 export const MODE_LABELS: Readonly<Record<Mode, string>> = {
   manual: "Manual",
   auto: "Auto-position",
@@ -42,7 +44,7 @@ const applyMinusSign = (text: string) => text.replace("-", "−");
 /** `prefixSide("Knee", "left")` gives "Left knee". */
 export function prefixSide(name: string, side: Side | undefined): string {
   if (!side) return name;
-  return `${side === "left" ? "Left" : "Right"} ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
+  return `${SIDE_LABELS[side]} ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
 }
 
 export function getMeasureTitle(measure: Measure): string {

@@ -1,5 +1,6 @@
 import type { Photo } from "../model/photo";
 import { isSideView, toBodyFrame } from "./body-frame";
+import { evaluateMeasure } from "./engine";
 import { createPointLookup, parseLandmarkKey, toSideKey } from "./landmarks";
 import { listVisibleLandmarks } from "./slots";
 import type { PhotoSlot } from "./types";
@@ -16,6 +17,11 @@ const BACK_TO_FRONT_PAIRS = [
   ["psis", "asis"],
   ["heel", "toe"],
 ] as const;
+
+const LIMB_FLEXION_KEYS = ["elbow_flexion", "hip_flexion", "knee_flexion"];
+
+/** None of those joints bends this far the other way. */
+const MIN_PLAUSIBLE_FLEXION_DEG = -40;
 
 /** The distance from `fromKey` to `toKey` along the body frame's x axis; NaN if one is missing. */
 function getBodyOffset(photo: Photo, fromKey: string, toKey: string): number {
@@ -39,9 +45,16 @@ export function listSwappedPairs(photo: Photo, slot: PhotoSlot): string[] {
   );
 }
 
-/** True when the landmarks of an upright side view imply that the other side faces the camera. */
+function hasImpossibleFlexion(photo: Photo, slot: PhotoSlot): boolean {
+  return slot.measures
+    .filter(({ key }) => LIMB_FLEXION_KEYS.includes(key))
+    .some((measure) => (evaluateMeasure(measure, photo)?.value ?? 0) < MIN_PLAUSIBLE_FLEXION_DEG);
+}
+
+/** True when the landmarks of a side view imply that the other side faces the camera. */
 export function isFacingReversed(photo: Photo, slot: PhotoSlot): boolean {
-  if (!isSideView(photo.view) || slot.phase === "end") return false;
+  if (!isSideView(photo.view)) return false;
+  if (slot.phase === "end") return hasImpossibleFlexion(photo, slot);
   const visiblePhoto = { ...photo, landmarks: listVisibleLandmarks(photo, slot) };
   const offsets = BACK_TO_FRONT_PAIRS.map(([backKey, frontKey]) =>
     getBodyOffset(visiblePhoto, backKey, frontKey),

@@ -2,6 +2,7 @@ import { buildPhoto } from "../../../../test/support/builders";
 import { MOTIONS } from "../measures/motions";
 import { formatNeutralZero, listNeutralZeroRows } from "../neutral-zero";
 import { evaluateSlot } from "../session-results";
+import { listSideWarnings } from "../side-warnings";
 import { findSlot } from "../slots";
 
 const STEPS = [{ testType: "range_of_motion", motionKeys: MOTIONS.map(({ key }) => key) }];
@@ -110,6 +111,11 @@ test.each([
   expect(evaluateMovement(slotId, buildPoints(expectedDeg), buildPoints(0)).value).toBe(
     expectedDeg,
   );
+});
+
+test("a flexed knee photographed from the wrong side raises a warning", () => {
+  const photo = buildPhoto("right", mirrorPoints(buildLeg(120)));
+  expect(listSideWarnings(photo, findSlot(STEPS, "knee_flexion-right"))).toEqual(["facing"]);
 });
 
 test("a movement of the spine has no value without its neutral photo", () => {
