@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
-import { ScrollView, StyleSheet } from "react-native";
+import { useRef } from "react";
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 import { usePalette } from "../theme/palette-provider";
 import { RADII, SIZES, SPACING } from "../theme/tokens";
 import { LAYOUT, Row } from "./layout";
@@ -14,9 +15,10 @@ interface ChipProps {
   onPress(): void;
   /** Shares the width of a row with its siblings. */
   readonly fill?: boolean;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
-export function Chip({ label, icon: Icon, role = "checkbox", checked, onPress, fill }: ChipProps) {
+export function Chip({ label, icon: Icon, role = "checkbox", checked, fill, ...props }: ChipProps) {
   const palette = usePalette();
   const tone = checked ? "onPrimary" : "text";
   const colors = checked
@@ -26,7 +28,7 @@ export function Chip({ label, icon: Icon, role = "checkbox", checked, onPress, f
     <Touchable
       role={role}
       aria-checked={checked}
-      onPress={onPress}
+      {...props}
       style={[styles.chip, colors, fill && styles.fill]}
     >
       {Icon && <Icon size={16} color={palette[tone]} />}
@@ -56,6 +58,13 @@ interface ChipGroupProps<T> {
 /** A single choice among `options`. */
 export function ChipGroup<T extends string | number>(props: ChipGroupProps<T>) {
   const { label, options, value, onChange, layout = "wrap" } = props;
+  const scrollerRef = useRef<ScrollView>(null);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent) {
+    const x = Math.max(0, nativeEvent.layout.x - SIZES.touchTarget);
+    scrollerRef.current?.scrollTo({ x, animated: false });
+  }
+
   const group = (
     <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap={layout !== "scroll"}>
       {options.map((option) => (
@@ -66,6 +75,7 @@ export function ChipGroup<T extends string | number>(props: ChipGroupProps<T>) {
           icon={option.icon}
           checked={option.value === value}
           fill={layout === "segmented"}
+          onLayout={(event) => option.value === value && scrollToChip(event)}
           onPress={() => onChange(option.value)}
         />
       ))}

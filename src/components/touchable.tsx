@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import type { AccessibilityProps, StyleProp, ViewStyle } from "react-native";
+import type { AccessibilityProps, StyleProp, ViewProps, ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
-interface TouchableProps extends AccessibilityProps {
+interface TouchableProps extends AccessibilityProps, Pick<ViewProps, "onLayout"> {
   onPress(): void;
   readonly disabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
