@@ -34,14 +34,18 @@ export const archiver: Archiver = {
     (await readEntries(uri)).map((entry) => ({
       path: entry.filename,
       size: entry.uncompressedSize,
+      isEncrypted: entry.encrypted,
     })),
 
   async extractArchive(uri, directory, password) {
     const { BlobWriter, ERR_INVALID_PASSWORD } = await loadZipLibrary();
-    for (const entry of await readEntries(uri)) {
-      if (entry.directory) continue;
+    const entries = (await readEntries(uri)).filter((entry) => !entry.directory);
+    for (const [index, entry] of entries.entries()) {
       const blob = await entry.getData(new BlobWriter(), { password }).catch((error: Error) => {
-        throw error.message === ERR_INVALID_PASSWORD ? new WrongPasswordError() : error;
+        // Once one entry has opened, a password failure means that the archive is damaged.
+        throw index === 0 && error.message === ERR_INVALID_PASSWORD
+          ? new WrongPasswordError()
+          : error;
       });
       await blob.stream().pipeTo(await cache.openWritable(`${directory}/${entry.filename}`));
     }

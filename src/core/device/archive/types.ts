@@ -2,6 +2,7 @@ export interface ArchiveEntry {
   readonly path: string;
   /** Uncompressed, in bytes. */
   readonly size: number;
+  readonly isEncrypted: boolean;
 }
 
 export class WrongPasswordError extends Error {
