@@ -22,17 +22,12 @@ async function initializeApp({ device, storage }: AppServices): Promise<void> {
 }
 
 function MainContent() {
-  const disclaimerAccepted = useSetting("disclaimerAccepted");
   const { storage } = useServices();
   useEntitlementSync();
 
-  useEffect(() => {
-    // After a failed write, the next launch tries again.
-    if (disclaimerAccepted) addStarterProtocols(storage).catch(() => undefined);
-  }, [disclaimerAccepted, storage]);
+  // After a failed write, the next launch tries again.
+  useEffect(() => void addStarterProtocols(storage).catch(() => undefined), [storage]);
 
-  // The navigator does not exist until the disclaimer is accepted, so no link can bypass it.
-  if (!disclaimerAccepted) return <OnboardingScreen />;
   return (
     <>
       <RootNavigator />
@@ -44,6 +39,7 @@ function MainContent() {
 
 function Launcher() {
   const services = useServices();
+  const disclaimerAccepted = useSetting("disclaimerAccepted");
   const [status, setStatus] = useState<"loading" | "ready" | "failed">("loading");
 
   useEffect(() => {
@@ -55,7 +51,9 @@ function Launcher() {
   }, [services, status]);
 
   if (status === "failed") return <FailureScreen onRetry={() => setStatus("loading")} />;
-  return status === "ready" ? <MainContent /> : <LoadingScreen />;
+  if (status === "loading") return <LoadingScreen />;
+  // The navigator does not exist until the disclaimer is accepted, so no link can bypass it.
+  return disclaimerAccepted ? <MainContent /> : <OnboardingScreen />;
 }
 
 export function App({ services }: { readonly services: Services }) {

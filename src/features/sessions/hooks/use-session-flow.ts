@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Mode } from "../../../core/model/primitives";
 import type { Session } from "../../../core/model/session";
 import { useServices } from "../../../core/services";
+import { canUseTool } from "../../subscription/store/entitlement";
 import { createSession, type SessionPlan } from "../domain/create-session";
 import { getNextRoute, getTaskRoute, type SessionRoute } from "../domain/session-tasks";
 import { addSession, closeSessions, getSession, loadSession } from "../store/session-store";
@@ -40,10 +41,11 @@ export function useSessionFlow() {
       pushScreen(getNextRoute(session));
     },
 
-    /** Opens a saved session's results, or a draft where it was left. */
+    /** Opens a draft where it was left. A saved or locked session opens on its results. */
     async openSession(sessionId: string): Promise<void> {
       const session = await loadSession(storage, sessionId);
-      pushScreen(session ? getNextRoute(session) : { name: "Results", params: { sessionId } });
+      const canContinue = session && canUseTool(session.testType);
+      pushScreen(canContinue ? getNextRoute(session) : { name: "Results", params: { sessionId } });
     },
 
     /** Replaces this screen with the one that follows the task `currentTaskId`. */
