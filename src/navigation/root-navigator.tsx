@@ -23,6 +23,9 @@ const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
   },
 };
 
+// From iOS 26, a back swipe can otherwise start anywhere, and takes over slider drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function renderScreenLayout({ children }: { children: ReactNode }) {
   return (
     <ErrorBoundary>
@@ -40,7 +43,7 @@ export function RootNavigator() {
   };
   return (
     <NavigationContainer theme={theme} linking={LINKING} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {ROUTE_ENTRIES.map(([name, { Screen }]) => (
           <Stack.Screen key={name} name={name}>
