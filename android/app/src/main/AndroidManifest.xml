@@ -3,12 +3,16 @@
   <!-- Photos can also be imported, so a device without a camera can install the app. -->
   <uses-feature android:name="android.hardware.camera" android:required="false"/>
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false"/>
+  <!-- Without it, expo-sensors samples the camera level at 5 Hz on Android 12 and later. -->
+  <uses-permission android:name="android.permission.HIGH_SAMPLING_RATE_SENSORS"/>
 
   <!-- Libraries merge these in for features that the app does not use. -->
   <uses-permission android:name="android.permission.ACTIVITY_RECOGNITION" tools:node="remove"/>
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.RECORD_AUDIO" tools:node="remove"/>
+  <uses-permission android:name="android.permission.READ_PHONE_STATE" tools:node="remove"/>
+  <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove"/>
 
   <application
     android:name=".MainApplication"
