@@ -6,6 +6,7 @@ import { archiver } from "./archive/archiver.native";
 import { camera } from "./camera/camera.native";
 import { cache, discardTemporaryFile, files } from "./files/files.native";
 import { gallery } from "./gallery/gallery.native";
+import { createBatchingStore } from "./key-value-store/key-value-store.native";
 import { level } from "./level/level.native";
 import { createLocks } from "./locks/locks.native";
 import { pdfPrinter } from "./pdf/pdf-printer.native";
@@ -17,7 +18,7 @@ import { videoCodec } from "./video/video-codec.native";
 export function createDevice(): Device {
   return {
     loadFonts: () => loadAsync(FONT_ASSETS),
-    keyValueStore: createAsyncStorage("aplomb"),
+    keyValueStore: createBatchingStore(createAsyncStorage("aplomb")),
     locks: createLocks(),
     files,
     cache,
