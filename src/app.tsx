@@ -17,8 +17,7 @@ import { PaletteProvider } from "./theme/palette-provider";
 import { PALETTES } from "./theme/palettes";
 
 async function initializeApp({ device, storage }: AppServices): Promise<void> {
-  // On a phone, fonts are copied into the cache that the sweep empties.
-  await Promise.all([loadSettings(storage), storage.database.sweep().then(device.loadFonts)]);
+  await Promise.all([loadSettings(storage), storage.database.sweep(), device.loadFonts()]);
 }
 
 function MainContent() {

@@ -1,5 +1,5 @@
 // An in-memory @dr.pogodin/react-native-fs that refuses what the native module refuses on iOS.
-import { dirname } from "node:path";
+import { basename, dirname } from "node:path";
 
 export const DocumentDirectoryPath = "/documents";
 export const CachesDirectoryPath = "/caches";
@@ -24,7 +24,7 @@ export async function mkdir(path) {
 export async function readDir(directory) {
   return listPaths()
     .filter((path) => dirname(path) === directory)
-    .map((path) => ({ path }));
+    .map((path) => ({ path, name: basename(path) }));
 }
 
 export async function stat(path) {

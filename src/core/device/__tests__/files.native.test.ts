@@ -37,3 +37,9 @@ test("clearing the cache also removes the pickers' copies", async () => {
   await cache.clear();
   expect([...fs.bytesByPath.keys()]).toEqual([]);
 });
+
+test("clearing the cache keeps the font copies that PDF exports read", async () => {
+  await fs.writeFile("/caches/ExponentAsset-0a1b.ttf", "font");
+  await cache.clear();
+  expect([...fs.bytesByPath.keys()]).toEqual(["/caches/ExponentAsset-0a1b.ttf"]);
+});

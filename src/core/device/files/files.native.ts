@@ -58,10 +58,15 @@ function createFileStore(rootDirectory: string): NativeFileStore {
 
 export const files = createFileStore(`${fs.DocumentDirectoryPath}/aplomb`);
 
+/** expo-asset's copies of the fonts and models, whose paths it keeps until the app exits. */
+const ASSET_COPY_PREFIX = "ExponentAsset-";
+
 /** Includes what the pickers, the camera and the PDF printer leave in the system's directories. */
 async function clearTemporaryDirectories(): Promise<void> {
   for (const directory of new Set([fs.CachesDirectoryPath, fs.TemporaryDirectoryPath])) {
-    const entries = await fs.readDir(directory);
+    const entries = (await fs.readDir(directory)).filter(
+      ({ name }) => !name.startsWith(ASSET_COPY_PREFIX),
+    );
     // iOS keeps entries of its own there that an app may not delete.
     await Promise.allSettled(entries.map((entry) => fs.unlink(entry.path)));
   }
