@@ -116,6 +116,17 @@ describe("the app lock", () => {
     expect(screen.queryByRole("heading", { name: "Aplomb is locked" })).toBeNull();
   });
 
+  test("uncovers the app when it is switched off during the Face ID prompt", async () => {
+    simplePrompt.mockResolvedValue({ success: true });
+    render(<PhoneApp />);
+    await pressButtons("Settings");
+    const lockSwitch = await screen.findByRole("switch", { name: /App lock/ });
+
+    await changeAppState("inactive");
+    await act(async () => fireEvent.press(lockSwitch));
+    expect(screen.UNSAFE_queryByProps({ "aria-modal": true })).toBeNull();
+  });
+
   test("locks again after a minute in the background", async () => {
     simplePrompt.mockResolvedValueOnce({ success: true }).mockResolvedValue({ success: false });
     render(<PhoneApp />);

@@ -36,7 +36,11 @@ export function useAppLock() {
       if (Math.abs(Date.now() - backgroundTimeMs) > LOCK_TIMEOUT_MS) setIsLocked(true);
       backgroundTimeMs = undefined;
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Face ID keeps the app inactive until after the lock has been switched off.
+      setIsActive(true);
+    };
   }, [isEnabled]);
 
   return { isLocked, isCovered: isLocked || !isActive, requestUnlock };
