@@ -5,6 +5,7 @@ import {
   FilterMode,
   ImageFormat,
   MipmapMode,
+  type SkCanvas,
   Skia,
   type SkImage,
   type SkSurface,
@@ -33,6 +34,23 @@ export async function decodeImage(fileUri: string): Promise<SkImage> {
   return image;
 }
 
+// drawImageRectOptions would be shorter, but Skia ignores its mipmap mode.
+function drawRegion(
+  canvas: SkCanvas,
+  image: SkImage,
+  region: Rect,
+  size: Size,
+  sampling: Sampling,
+): void {
+  canvas.save();
+  canvas.scale(size.width / region.w, size.height / region.h);
+  canvas.translate(-region.x, -region.y);
+  if (sampling === "smooth")
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  else canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
+  canvas.restore();
+}
+
 /** Draws `region` of `image` over a new surface of `size`, and passes that to `readSurface`. */
 export function renderRegion<T>(
   image: SkImage,
@@ -44,24 +62,16 @@ export function renderRegion<T>(
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Could not create a ${size.width}×${size.height} surface.`);
   try {
-    surface
-      .getCanvas()
-      .drawImageRectOptions(
-        image,
-        toSkiaRect(region),
-        toSkiaRect(toRect(size)),
-        sampling === "smooth" ? FilterMode.Linear : FilterMode.Nearest,
-        sampling === "smooth" ? MipmapMode.Linear : MipmapMode.None,
-      );
+    drawRegion(surface.getCanvas(), image, region, size, sampling);
     return readSurface(surface);
   } finally {
     surface.dispose();
   }
 }
 
-export function encodeJpeg(surface: SkSurface): Uint8Array {
+export function encodeJpeg(surface: SkSurface, quality = EXPORT_JPEG_QUALITY): Uint8Array {
   const snapshot = surface.makeImageSnapshot();
-  const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, EXPORT_JPEG_QUALITY * 100);
+  const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, quality * 100);
   snapshot.dispose();
   return bytes;
 }
