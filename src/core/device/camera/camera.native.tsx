@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useImperativeHandle, useMemo, useRef, useSyncExternalStore } from "react";
 import { AppState, Platform, StyleSheet } from "react-native";
 import { check, openSettings, PERMISSIONS, request } from "react-native-permissions";
@@ -30,6 +31,8 @@ function Viewfinder({ ref, mediaType, facing, onReady, onError }: ViewfinderProp
   const activeOutput = mediaType === "photo" ? photoOutput : videoOutput;
   const outputs = useMemo(() => [activeOutput], [activeOutput]);
   const recorderRef = useRef<Recorder>(undefined);
+  // The screen's auto-lock would end a recording.
+  useKeepAwake();
 
   useImperativeHandle(ref, () => ({
     takePhoto: async () => toFileUri((await photoOutput.capturePhotoToFile({}, {})).filePath),
