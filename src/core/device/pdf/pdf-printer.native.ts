@@ -27,7 +27,6 @@ async function runPrintJob({ html, pageSize, cachePath }: PrintJob): Promise<voi
     fileName: "aplomb-report",
     padding: 0,
     bgColor: "#FFFFFF",
-    shouldPrintBackgrounds: true,
   });
   const { filePath } = await rejectOnTimeout(conversion, PRINT_TIMEOUT_MS);
   const temporaryUri = toFileUri(filePath);
