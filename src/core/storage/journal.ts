@@ -16,8 +16,8 @@ const journalSchema = z.object({
 });
 
 /**
- * Files cannot take part in a key-value transaction. Each transaction therefore records the
- * cleanup that it owes, and whatever an interruption leaves undone is finished at the next launch.
+ * Files cannot take part in a key-value transaction. Each transaction therefore records its
+ * pending cleanup, and whatever an interruption leaves undone is finished at the next launch.
  */
 export type Journal = z.infer<typeof journalSchema>;
 

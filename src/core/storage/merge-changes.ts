@@ -21,7 +21,7 @@ function mergeObjects(base: JsonObject, local: JsonObject, remote: JsonObject): 
 }
 
 function mergeItem(base?: JsonObject, local?: JsonObject, remote?: JsonObject) {
-  // Local edits refer to the pixels of a file, so they lapse once that file is replaced or deleted.
+  // Local edits refer to the pixels of a file, so they are dropped once it is replaced or deleted.
   const isFileGone = base?.uri !== undefined && base.uri !== remote?.uri && base.uri === local?.uri;
   return isFileGone ? remote : mergeChanges(base, local, remote);
 }

@@ -13,7 +13,7 @@ export type SubjectDetails = Pick<
   Subject,
   "name" | "sex" | "birthYear" | "heightCm" | "notes" | "consentDate"
 >;
-export type SubjectChanges = Partial<Omit<Subject, "id" | "createdAt" | "updatedAt">>;
+type SubjectChanges = Partial<Omit<Subject, "id" | "createdAt" | "updatedAt">>;
 
 export async function requireSubject(transaction: Transaction, subjectId: string) {
   const subject = await transaction.get(SUBJECTS, subjectId);

@@ -51,7 +51,7 @@ export class Transaction extends RecordReader {
   reserveFiles(paths: readonly string[]): void {
     const { journal } = this;
     for (const path of paths) this.reservedPaths.add(path);
-    // An overdue cleanup of a parent directory must not take the new files with it.
+    // A pending removal of a parent directory would delete the new files too.
     journal.obsoletePaths = journal.obsoletePaths.filter(
       (obsoletePath) => !paths.some((path) => `${path}/`.startsWith(`${obsoletePath}/`)),
     );

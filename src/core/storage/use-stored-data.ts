@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { useServices } from "../services";
 import type { Storage } from "./storage";
 
-export type StoredData<T> =
+type StoredData<T> =
   | { readonly status: "loading" | "failed"; readonly data?: undefined }
   | { readonly status: "ready"; readonly data: T };
 

@@ -21,7 +21,7 @@ export interface Observation extends Point {
   readonly appearanceCost: number;
 }
 
-export interface Assignment {
+interface Assignment {
   readonly cost: number;
   /** For each target, the index of its observation. */
   readonly indices: readonly (number | undefined)[];
@@ -73,7 +73,7 @@ export function listAssignments(
   return beam;
 }
 
-/** Maps target keys to observation indices, for the matches that no close rival contradicts. */
+/** Maps target keys to observation indices, where all assignments of near-minimal cost agree. */
 export function selectCertainMatches(
   targets: readonly Pick<Target, "key">[],
   assignments: readonly Assignment[],
@@ -81,10 +81,13 @@ export function selectCertainMatches(
   const [best, ...others] = [...assignments].sort(compareCosts);
   const matches = new Map<string, number>();
   if (!best) return matches;
-  const rivals = others.filter(({ cost }) => cost < best.cost + MIN_COST_MARGIN);
+  const alternatives = others.filter(({ cost }) => cost < best.cost + MIN_COST_MARGIN);
   targets.forEach(({ key }, targetIndex) => {
     const index = best.indices[targetIndex];
-    if (index !== undefined && rivals.every(({ indices }) => indices[targetIndex] === index)) {
+    if (
+      index !== undefined &&
+      alternatives.every(({ indices }) => indices[targetIndex] === index)
+    ) {
       matches.set(key, index);
     }
   });

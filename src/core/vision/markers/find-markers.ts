@@ -42,11 +42,11 @@ const isWholeAndRound = (blob: GreenBlob | undefined) => blob?.isRound && !blob.
 
 function readWindow(source: PixelSource, overview: SampledRegion, spot: Spot): SampledRegion {
   const { x, y } = overview.toImagePoint(spot.center);
-  const reach = (spot.diameter + WINDOW_MARGIN) * overview.step;
+  const halfSidePx = (spot.diameter + WINDOW_MARGIN) * overview.step;
   const step = Math.ceil((spot.diameter * overview.step) / MAX_SAMPLES_ACROSS_SPOT);
   return readSampledRegion(
     source,
-    { x: x - reach, y: y - reach, w: 2 * reach, h: 2 * reach },
+    { x: x - halfSidePx, y: y - halfSidePx, w: 2 * halfSidePx, h: 2 * halfSidePx },
     step,
   );
 }

@@ -5,7 +5,7 @@ import { getGreenness } from "./green-pixel";
 /** A spot ends where greenness falls to this share of its peak. */
 export const SPOT_EDGE_SHARE = 0.7;
 
-const NO_OWNER = 0;
+const UNLABELLED = 0;
 
 /** In pixels of the scanned buffer. */
 export interface Spot {
@@ -48,26 +48,26 @@ function isLocalMaximum({ values, width }: GreennessMap, index: number): boolean
 }
 
 /**
- * Fills the area around a peak down to its edge value, and records the peak in `owners`. Returns
- * undefined when the area reaches that of a greener peak, of which it is then only a flank.
+ * Fills the area around a peak down to its edge value, and labels its pixels in `spotIds`. Returns
+ * undefined when the area touches that of a greener peak, of which it is then a part.
  */
 function fillSpot(
   { values, width }: GreennessMap,
   peakIndex: number,
-  owners: Int32Array,
+  spotIds: Int32Array,
 ): Spot | undefined {
   const greenness = values[peakIndex] as number;
   const edgeValue = greenness * SPOT_EDGE_SHARE;
-  const ownerId = peakIndex + 1;
+  const spotId = peakIndex + 1;
   const indices: number[] = [];
-  let isFlank = false;
+  let touchesGreenerSpot = false;
   function visitPixel(index: number): void {
-    if ((values[index] ?? 0) <= edgeValue || owners[index] === ownerId) return;
-    if (owners[index] === NO_OWNER) {
-      owners[index] = ownerId;
+    if ((values[index] ?? 0) <= edgeValue || spotIds[index] === spotId) return;
+    if (spotIds[index] === UNLABELLED) {
+      spotIds[index] = spotId;
       indices.push(index);
     } else {
-      isFlank = true;
+      touchesGreenerSpot = true;
     }
   }
 
@@ -85,7 +85,7 @@ function fillSpot(
     visitPixel(index - width);
     visitPixel(index + width);
   }
-  if (isFlank) return undefined;
+  if (touchesGreenerSpot) return undefined;
   return {
     peak: { x: (peakIndex % width) + 0.5, y: Math.floor(peakIndex / width) + 0.5 },
     greenness,
@@ -97,9 +97,9 @@ function fillSpot(
 /** Lists the areas of `pixels` that are greener than their surroundings, greenest first. */
 export function findSpots(pixels: PixelBuffer): Spot[] {
   const map = mapGreenness(pixels);
-  const owners = new Int32Array(map.values.length);
+  const spotIds = new Int32Array(map.values.length);
   return map.greenIndices
     .filter((index) => isLocalMaximum(map, index))
     .sort((a, b) => (map.values[b] as number) - (map.values[a] as number))
-    .flatMap((index) => (owners[index] === NO_OWNER && fillSpot(map, index, owners)) || []);
+    .flatMap((index) => (spotIds[index] === UNLABELLED && fillSpot(map, index, spotIds)) || []);
 }

@@ -13,14 +13,14 @@ const STAND_OFF_RADII = 1.2;
 /** An unmatched ball takes the skin normal of an estimate within this many of its radii. */
 const MAX_NEIGHBOR_RADII = 12;
 
-export interface LabelOptions extends Pick<Orientation, "view" | "cameraEnd"> {
+interface LabelOptions extends Pick<Orientation, "view" | "cameraEnd"> {
   /** The landmarks on which the test expects markers. The view's other markers are labelled too. */
   readonly expectedKeys: readonly string[];
   /** The estimated landmarks. Without any, markers are matched to the view's standing layout. */
   readonly estimates: readonly KeyedPoint[];
 }
 
-export interface LabelledMarkers {
+interface LabelledMarkers {
   /** Every marker, with the `key` of its landmark when it has one. */
   readonly markers: (Marker & { readonly key?: string })[];
   /** At the centre of a flat sticker, and at the base of a ball. */

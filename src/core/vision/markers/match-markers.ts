@@ -106,8 +106,8 @@ function matchToLayout(request: MatchRequest): Map<string, number> {
 }
 
 /**
- * Open markers may mean that some estimates are far off. The layout then decides if it explains
- * every marker, and otherwise vetoes each match that it contradicts.
+ * Unmatched markers may mean that some estimates are far off. Returns the layout's matches if they
+ * include every marker, and otherwise those of `matches` that the layout does not contradict.
  */
 function checkAgainstLayout(matches: Map<string, number>, request: MatchRequest) {
   const layoutMatches = [...matchToLayout(request)];

@@ -26,8 +26,8 @@ interface FillState {
   readonly minGreenness: number;
 }
 
-/** Claims unvisited green pixels from `startIndex` towards `limitIndex`, and returns their count. */
-function claimRun(
+/** Fills unvisited green pixels from `startIndex` towards `limitIndex`, and returns their count. */
+function fillRun(
   { data, visited, minGreenness }: FillState,
   startIndex: number,
   limitIndex: number,
@@ -57,9 +57,9 @@ function fillBlob({ data, width, height }: PixelBuffer, seed: Point, minGreennes
     const rowIndex = y * width;
     for (let x = Math.max(0, scanStart); x < scanEnd && x < width; x++) {
       if (visited[rowIndex + x] === 1) continue;
-      const end = x + claimRun(state, rowIndex + x, rowIndex + width);
+      const end = x + fillRun(state, rowIndex + x, rowIndex + width);
       if (end === x) continue;
-      const start = x - claimRun(state, rowIndex + x - 1, rowIndex - 1);
+      const start = x - fillRun(state, rowIndex + x - 1, rowIndex - 1);
       x = end;
       pixelCount += end - start;
       pendingSpans.push({ y: y - 1, start, end }, { y: y + 1, start, end });

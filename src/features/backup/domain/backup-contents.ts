@@ -8,7 +8,7 @@ import { SUBJECTS } from "../../../core/storage/tables";
 import { formatDate } from "../../../core/text/dates";
 import type { SubjectRecords } from "./backup-format";
 
-export interface Omission {
+interface Omission {
   readonly id: string;
   readonly sessionId: string;
   readonly title: string;

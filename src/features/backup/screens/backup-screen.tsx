@@ -24,6 +24,7 @@ import { SPACING } from "../../../theme/tokens";
 import { flushAllSessions } from "../../sessions/store/session-store";
 import { updateSettings } from "../../settings/store/settings-store";
 import { ContentsCard } from "../components/contents-card";
+import { QuarantineNotice } from "../components/quarantine-notice";
 import { listOmissions, readCaseload } from "../domain/backup-contents";
 import { MIN_PASSWORD_LENGTH, normalizePassword } from "../domain/backup-format";
 import { createBackup } from "../domain/create-backup";
@@ -74,6 +75,7 @@ export function BackupScreen() {
   );
   const listHeader = (
     <Column gap="xl">
+      <QuarantineNotice />
       <Section title="In the backup">
         <ContentsCard caseload={caseload} />
         <Text tone="muted">Your surveys, protocols and report branding are included too.</Text>

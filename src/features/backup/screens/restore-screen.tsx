@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, usePreventRemove } from "@react-navigation/native";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import { useEffect, useState } from "react";
 import { Button } from "../../../components/button";
@@ -12,6 +12,7 @@ import { Text } from "../../../components/text";
 import { TextField } from "../../../components/text-field";
 import { showToast } from "../../../components/toast";
 import { useAsyncAction } from "../../../components/use-async-action";
+import { useExitAfterRender } from "../../../components/use-exit-after-render";
 import { useServices } from "../../../core/services";
 import { formatDateTime } from "../../../core/text/dates";
 import { formatCount } from "../../../core/text/numbers";
@@ -21,6 +22,9 @@ import { inspectArchive, type OpenBackup, openBackup } from "../domain/open-back
 import { restoreBackup } from "../domain/restore-backup";
 
 const SCREEN_TITLE = "Restore a backup";
+
+// Leaving would delete the extracted files during a restore, or leave them behind after a check.
+const showBusyToast = () => showToast("Wait until this has finished.");
 
 interface PasswordStepProps {
   readonly archiveUri: string;
@@ -33,10 +37,12 @@ function PasswordStep({ archiveUri, onOpened }: PasswordStepProps) {
   const opening = useAsyncAction(async () =>
     onOpened(await openBackup(device, archiveUri, password)),
   );
+  usePreventRemove(opening.isRunning, showBusyToast);
+  const canSubmit = password.trim() !== "" && !opening.isRunning;
   const actionBar = (
     <Button
       label="Check backup"
-      disabled={!password.trim()}
+      disabled={!canSubmit}
       loading={opening.isRunning}
       onPress={opening.run}
     />
@@ -52,13 +58,14 @@ function PasswordStep({ archiveUri, onOpened }: PasswordStepProps) {
         value={password}
         error={opening.errorMessage}
         onChangeText={setPassword}
+        onSubmitEditing={() => canSubmit && opening.run()}
       />
     </Screen>
   );
 }
 
 export function RestoreScreen() {
-  const navigation = useNavigation();
+  const { isExiting, exitScreen } = useExitAfterRender();
   const services = useServices();
   const { device } = services;
   const [archiveUri, setArchiveUri] = useState<string>();
@@ -82,13 +89,14 @@ export function RestoreScreen() {
       const sessionCount = await restoreBackup(services, checkedBackup, setProgress);
       await loadSettings(services.storage);
       showToast(`Restored: ${formatCount(sessionCount, "assessment")} added or updated.`);
-      if (navigation.isFocused()) navigation.goBack();
+      exitScreen(StackActions.pop());
     } finally {
       // A restore consumes the extracted files, so a retry starts from the archive.
       setArchiveUri(undefined);
       setBackup(undefined);
     }
   }, "The backup could not be restored, and nothing has changed. The device may be full.");
+  usePreventRemove(restoring.isRunning && !isExiting, showBusyToast);
 
   if (backup) {
     const { createdAt, surveys, protocols } = backup.manifest;

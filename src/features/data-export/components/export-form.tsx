@@ -26,7 +26,7 @@ export function ExportForm({ options, initialOption }: ExportFormProps) {
   const [scopeName, setScopeName] = useState(initialOption.value);
   const [tables, setTables] = useState(CSV_TABLES);
   const [usesCodes, setUsesCodes] = useState(false);
-  const { scope, sessionCount, people } =
+  const { scope, sessionCount, subjectsLabel } =
     options.find(({ value }) => value === scopeName) ?? initialOption;
 
   function toggleTable(table: CsvTable) {
@@ -72,7 +72,7 @@ export function ExportForm({ options, initialOption }: ExportFormProps) {
           />
         )}
         <Text tone="muted">
-          {formatCount(sessionCount, "assessment")} of {people}.
+          {formatCount(sessionCount, "assessment")} of {subjectsLabel}.
           {options.length === 1 && " To export one person or visit, start from its page."}
         </Text>
       </Section>

@@ -7,7 +7,7 @@ export interface ScopeOption {
   readonly label: string;
   readonly scope: ExportScope;
   readonly sessionCount: number;
-  readonly people: string;
+  readonly subjectsLabel: string;
 }
 
 /** The scopes that contain `scope`, from the narrowest to the widest. */
@@ -18,16 +18,22 @@ export function listScopeOptions(
   const options: ScopeOption[] = [];
   const subject = subjects.find(({ id }) => id === scope.subjectId);
   if (subject) {
-    const { id: subjectId, name: people, sessionCount } = subject;
+    const { id: subjectId, name: subjectsLabel, sessionCount } = subject;
     if (scope.sessionId) {
-      options.push({ value: "session", label: "This visit", scope, sessionCount: 1, people });
+      options.push({
+        value: "session",
+        label: "This visit",
+        scope,
+        sessionCount: 1,
+        subjectsLabel,
+      });
     }
     options.push({
       value: "subject",
       label: "This person",
       scope: { subjectId },
       sessionCount,
-      people,
+      subjectsLabel,
     });
   }
   const assessedSubjects = subjects.filter(({ sessionCount }) => sessionCount > 0);
@@ -36,7 +42,7 @@ export function listScopeOptions(
     label: "Everyone",
     scope: {},
     sessionCount: subjects.reduce((count, { sessionCount }) => count + sessionCount, 0),
-    people: formatCount(assessedSubjects.length, "person", "people"),
+    subjectsLabel: formatCount(assessedSubjects.length, "person", "people"),
   });
   return options;
 }

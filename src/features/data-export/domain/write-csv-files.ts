@@ -13,7 +13,7 @@ import type { SessionSource } from "./session-columns";
 /** The most sessions that are in memory at once. */
 export const BATCH_SIZE = 25;
 
-export interface CsvRequest {
+interface CsvRequest {
   readonly groups: readonly SubjectSessions[];
   readonly tables: readonly CsvTable[];
   /** Replaces names with codes, in the columns and the file names. */

@@ -37,11 +37,19 @@ const getMessage = (job) => getPlacementState(job.photo).notice?.message;
 const listKeys = (landmarks) => landmarks.map(({ key }) => key).sort();
 
 describe("auto-position", () => {
-  test("places the landmarks of the slot and the face, without a notice", async () => {
+  test("places the landmarks of the slot", async () => {
     const job = await placePhoto(await openDraft("auto"), "front", pictures.front);
     expect(listKeys(job.photo.landmarks)).toEqual(listSlotLandmarks(job.slot).sort());
     expect(job.photo).toMatchObject({ mode: "auto", placementDone: true, markers: [] });
+  });
+
+  test("stores the detected face", async () => {
+    const job = await placePhoto(await openDraft("auto"), "front", pictures.front);
     expect(job.photo.faceRects).toHaveLength(1);
+  });
+
+  test("raises no notice when every landmark is placed", async () => {
+    const job = await placePhoto(await openDraft("auto"), "front", pictures.front);
     expect(getMessage(job)).toBeUndefined();
   });
 
@@ -139,7 +147,10 @@ describe("a photo of another view", () => {
     const job = await placePhoto(await openDraft("auto"), "front", pictures.back);
     expect(getMessage(job)).toBe("This looks like the back view, not the front view.");
     expect(job.photo.landmarks).toEqual([]);
+  });
 
+  test("is placed once the user confirms its view", async () => {
+    const job = await placePhoto(await openDraft("auto"), "front", pictures.back);
     await runPlacement({ ...job, isViewConfirmed: true });
     expect(job.photo.mode).toBe("auto");
   });

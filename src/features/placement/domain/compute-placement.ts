@@ -15,7 +15,7 @@ const PROBE_ANGLES_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
 export type AutomaticMode = Exclude<Mode, "manual">;
 
-export interface PlacementRequest extends Pick<Photo, "view" | "cameraEnd"> {
+interface PlacementRequest extends Pick<Photo, "view" | "cameraEnd"> {
   readonly mode: AutomaticMode;
   readonly landmarkKeys: readonly string[];
   /** The landmarks on which green markers are expected. */

@@ -19,7 +19,7 @@ import {
 } from "../store/placement-store";
 import { useFaceDetection } from "./use-face-detection";
 
-export interface NoticeAction {
+interface NoticeAction {
   readonly label: string;
   onPress(): void;
 }

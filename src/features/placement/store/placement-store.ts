@@ -56,7 +56,7 @@ export function usePlacementState(photo: Photo): PlacementState | undefined {
 const countConfirmed = ({ landmarks }: Photo) =>
   landmarks.filter(({ confirmed }) => confirmed).length;
 
-/** A notice covers part of the photo, so it gives way once the user places or checks a point. */
+/** A notice covers part of the photo, so it is hidden once the user places or checks a point. */
 export function getCurrentNotice(state: PlacementState | undefined, photo: Photo) {
   return state?.confirmedCount === countConfirmed(photo) ? state.notice : undefined;
 }

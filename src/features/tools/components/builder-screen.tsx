@@ -1,4 +1,4 @@
-import { type NavigationAction, StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useEffect, useState } from "react";
@@ -11,6 +11,7 @@ import { Screen } from "../../../components/screen";
 import { showToast } from "../../../components/toast";
 import { UnsavedChangesGuard } from "../../../components/unsaved-changes-guard";
 import { useAsyncAction } from "../../../components/use-async-action";
+import { useExitAfterRender } from "../../../components/use-exit-after-render";
 
 interface StoredRecordActions {
   readonly deletionMessage: string;
@@ -34,12 +35,8 @@ export function BuilderScreen<Values extends FieldValues, Output>(
 ) {
   const { recordName, form, onSave, actions, children } = props;
   const { isDirty, isSubmitted, errors } = form.formState;
-  const navigation = useNavigation();
+  const { isExiting, exitScreen } = useExitAfterRender();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-
-  // Dispatched after a render, by which time the unsaved-changes guard is off.
-  const [exitAction, setExitAction] = useState<NavigationAction>();
-  useEffect(() => exitAction && navigation.dispatch(exitAction), [exitAction, navigation]);
 
   // react-hook-form revalidates only the edited field, but these forms have cross-field rules.
   useEffect(() => {
@@ -50,7 +47,7 @@ export function BuilderScreen<Values extends FieldValues, Output>(
   async function commitAndExit(commit: Promise<unknown>, message: string) {
     await commit;
     showToast(message);
-    setExitAction(StackActions.pop());
+    exitScreen(StackActions.pop());
   }
   const saving = useAsyncAction((output: Output) =>
     commitAndExit(onSave(output), `The ${recordName} is saved`),
@@ -65,7 +62,7 @@ export function BuilderScreen<Values extends FieldValues, Output>(
       />
       <Button
         label={`Save ${recordName}`}
-        loading={saving.isRunning || exitAction !== undefined}
+        loading={saving.isRunning || isExiting}
         onPress={form.handleSubmit((output) => saving.run(output))}
       />
     </>
@@ -97,7 +94,7 @@ export function BuilderScreen<Values extends FieldValues, Output>(
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
-      <UnsavedChangesGuard active={isDirty && !exitAction} />
+      <UnsavedChangesGuard active={isDirty && !isExiting} />
     </Screen>
   );
 }
