@@ -34,6 +34,11 @@ function getDeviation({ bands }: Measure, optimum: number, value: number): numbe
   return limit === undefined || Number.isFinite(limit) ? Math.abs(value - optimum) : 0;
 }
 
+/** A normal range with an open end has a better direction; inside a closed one, no value is better. */
+function hasOpenNormalRange(measure: Measure): boolean {
+  return (measure.gradedBy ?? measure).bands?.normal.every(Number.isFinite) === false;
+}
+
 function classifyChange(before: Measurement, after: Measurement, threshold: number): Verdict {
   const { measure } = after;
   const { optimum, unit } = measure;
@@ -42,6 +47,8 @@ function classifyChange(before: Measurement, after: Measurement, threshold: numb
   if (before.mode !== after.mode) return "incomparable";
   if (!exceedsError(after.value - before.value)) return "within_error";
   if (optimum === undefined) return "changed";
+  const staysNormal = before.flag === "normal" && after.flag === "normal";
+  if (staysNormal && !hasOpenNormalRange(measure)) return "changed";
 
   // A value that crosses the optimum can move far and end no closer to it.
   const gain =

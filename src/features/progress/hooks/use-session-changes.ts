@@ -17,8 +17,8 @@ export function useSessionChanges(session: Session): ChangeLookup {
   const current = listMeasurements(session);
 
   // Every keystroke in the conclusion replaces `session`, but only these fields affect the search.
-  const seriesKeys = current.map(({ seriesKey }) => seriesKey);
-  const searchKey = [session.id, session.date, session.mode, ...seriesKeys].join();
+  const measurementKeys = current.flatMap(({ seriesKey, mode }) => [seriesKey, mode]);
+  const searchKey = [session.id, session.date, ...measurementKeys].join();
   const searchHistory = useEffectEvent(() => findPreviousMeasurements(storage, session));
   useEffect(() => {
     let isCurrent = true;

@@ -6,6 +6,7 @@ import {
   FORWARD_SHOULDER,
   KNEE_HYPEREXTENSION,
   KYPHOSIS,
+  PELVIC_TILT,
 } from "../../../../core/measure/measures/sagittal";
 import { MOTIONS } from "../../../../core/measure/measures/motions";
 import { defineSurveyMeasure } from "../../../../core/measure/measures/survey-angles";
@@ -56,6 +57,9 @@ describe("computeChange", () => {
     ["a crossing that ends much closer", "improved", SHOULDER_LEVEL, 5, -1],
     ["a crossing that ends much further", "worse", SHOULDER_LEVEL, 1, -5],
     ["a round back that becomes a flat one", "changed", KYPHOSIS, 66, 20],
+    ["a move from the middle to the limit of a normal range", "changed", PELVIC_TILT, 12, 22],
+    ["a move from the limit to the middle of a normal range", "changed", SHOULDER_LEVEL, 2.4, 0],
+    ["a fall within a normal range where larger is better", "worse", CRANIOVERTEBRAL, 60, 51],
     ["a move on the open side of a range", "changed", KNEE_HYPEREXTENSION, -1, -8],
     ["a crossing to the open side of a range", "improved", KNEE_HYPEREXTENSION, 8, -8],
     ["more range of motion", "improved", findMeasure("knee_flexion"), 90, 110],
