@@ -22,6 +22,7 @@ import { SummaryCard } from "../components/summary-card";
 import { ViewResults } from "../components/view-results";
 import { ViewScroller } from "../components/view-scroller";
 import { createReport } from "../domain/report";
+import { useRestoreCompleteStatus } from "../hooks/use-restore-complete-status";
 
 /** Follows the stored subject, whose routine the section can change. */
 function SessionExercises({ session }: { readonly session: Session }) {
@@ -38,6 +39,7 @@ function Results({ session, subject }: { readonly session: Session; readonly sub
   const getChange = useSessionChanges(session);
   const conclusionWrite = useDebouncedAction();
   const canComplete = canCompleteSession(session);
+  useRestoreCompleteStatus(session, canComplete);
   const [firstChange] = views.flatMap(({ slot }) =>
     slot.measures.flatMap((measure) => getChange(measure, slot.view) ?? []),
   );
