@@ -1,5 +1,5 @@
 import { getLandmarkName } from "../../../core/measure/landmarks";
-import { FACING_WARNING, listSideWarnings } from "../../../core/measure/side-warnings";
+import { listSideWarnings } from "../../../core/measure/side-warnings";
 import { findSlot, listMissingLandmarks } from "../../../core/measure/slots";
 import type { Session } from "../../../core/model/session";
 import { getNextRoute, type SessionRoute } from "../../sessions/domain/session-tasks";
@@ -9,7 +9,7 @@ import { getPointPrompt, type PointPrompt } from "../domain/point-prompt";
 import { confirmPoint, endReview, removePoint, requestPoints } from "../tools/point-actions";
 import type { EditorProps } from "../tools/types";
 import { ActionBar, BarButton } from "./action-bar";
-import { ReversedFacingBar, SwappedSidesBar } from "./orientation-bars";
+import { SideWarningBar } from "./side-warning-bar";
 
 function ReviewBar({ editor, prompt }: EditorProps & { readonly prompt: PointPrompt }) {
   const { action, key } = prompt;
@@ -74,22 +74,11 @@ function FlowBar({ editor, isPlacing }: EditorProps & { readonly isPlacing: bool
   );
 }
 
-/** The bottom bar. A suspected left-right mix-up replaces the way onward until it is settled. */
+/** The bottom bar. A suspected left-right mix-up replaces its navigation until it is resolved. */
 export function EditorActions({ editor }: EditorProps) {
   const { photo, slot, state } = editor;
   const warnings = listSideWarnings(photo, slot);
-
-  function dismissWarnings() {
-    editor.editPhoto((draft) => {
-      draft.dismissedWarnings = [...(photo.dismissedWarnings ?? []), ...warnings];
-    });
-  }
-
-  if (warnings.includes(FACING_WARNING))
-    return <ReversedFacingBar editor={editor} onDismiss={dismissWarnings} />;
-  if (warnings.length > 0) {
-    return <SwappedSidesBar editor={editor} baseKeys={warnings} onDismiss={dismissWarnings} />;
-  }
+  if (warnings.length > 0) return <SideWarningBar editor={editor} warnings={warnings} />;
   const prompt = state.toolId === "points" ? getPointPrompt(photo, slot, state) : undefined;
   if (prompt && prompt.action !== "place") return <ReviewBar editor={editor} prompt={prompt} />;
   return <FlowBar editor={editor} isPlacing={prompt !== undefined} />;

@@ -6,10 +6,23 @@ import {
   parseLandmarkKey,
   toSideKey,
 } from "../../../core/measure/landmarks";
+import { isAngleMetricKey } from "../../../core/measure/measures/survey-angles";
 import { listSidedBaseKeys, listSwappedPairs } from "../../../core/measure/side-warnings";
 import { listSlotLandmarks } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
+
+const LOWER_LEG_BASE_KEYS = ["knee", "calf", "achilles", "ankle", "heel", "toe"];
+
+/**
+ * True when the pose can explain `warnings`: crossed legs, the end of a movement or a survey's own
+ * pose. Otherwise they are real, and ignoring them would give angles near 180°.
+ */
+export function canDismissSideWarnings(slot: PhotoSlot, warnings: readonly string[]): boolean {
+  const isSurvey = !slot.phase && slot.measures.every(({ key }) => isAngleMetricKey(key));
+  const areLegsCrossed = warnings.every((warning) => LOWER_LEG_BASE_KEYS.includes(warning));
+  return areLegsCrossed || slot.phase === "end" || isSurvey;
+}
 
 /** Exchanges left and right in the landmarks named by `baseKeys`. Mutates an immer draft. */
 export function swapSides(photo: Photo, baseKeys: readonly string[]): void {

@@ -3,7 +3,7 @@ import { buildPhoto } from "../../../../../test/support/builders";
 import { readSampleTruth } from "../../../../../test/support/samples";
 import { isFacingReversed, listSwappedPairs } from "../../../../core/measure/side-warnings";
 import { findSlot } from "../../../../core/measure/slots";
-import { getEdgeLabels, switchCameraEnd } from "../orientation";
+import { canDismissSideWarnings, getEdgeLabels, switchCameraEnd } from "../orientation";
 
 const getSlot = (view) => findSlot([{ testType: "view_analysis" }, { testType: "bend" }], view);
 
@@ -54,4 +54,21 @@ test.each([
   [{ view: "bend", cameraEnd: "head" }, ["R", "L"]],
 ])("the edges of %j are labelled %j", (orientation, expectedLabels) => {
   expect(getEdgeLabels(orientation)).toEqual(expectedLabels);
+});
+
+describe("dismissing a warning", () => {
+  const angle = { id: "a", label: "Hip", p1: "acromion", vertex: "trochanter", p2: "knee" };
+  const survey = { testType: "survey", survey: { view: "right", angles: [angle] } };
+  const neckMotion = { testType: "range_of_motion", motionKeys: ["neck_sagittal"] };
+  const fourViews = { testType: "view_analysis" };
+
+  test.each([
+    ["crossed ankles", true, fourViews, "front", ["ankle"]],
+    ["swapped shoulders", false, fourViews, "front", ["acromion", "ankle"]],
+    ["a standing view that faces the other way", false, fourViews, "right", ["facing"]],
+    ["the start of a movement", false, neckMotion, "neck_sagittal-neutral", ["facing"]],
+    ["a survey", true, survey, "right", ["facing"]],
+  ])("about %s is allowed: %s", (_, expected, step, slotId, warnings) => {
+    expect(canDismissSideWarnings(findSlot([step], slotId), warnings)).toBe(expected);
+  });
 });
