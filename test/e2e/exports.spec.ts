@@ -102,13 +102,35 @@ test("a four-view PDF is under 2 MB even when its photos hardly compress", async
 });
 
 test("a face that was never looked for is detected and masked by the export", async ({ page }) => {
-  // The knee test has no landmark on the head.
+  // The knee test has no landmark on the head. The ruler keeps the head inside the page's crop.
+  const rulers = [{ id: "ruler", a: { x: 750, y: 150 }, b: { x: 750, y: 1750 } }];
   await openResults(page, {
     step: "knee",
-    editSession: ({ photos }) => (photos[0].placementDone = false),
+    editSession: ({ photos }) => Object.assign(photos[0], { rulers, placementDone: false }),
   });
   const { jpegs } = await exportPdf(page);
   expect(await measureMaskCoverage(jpegs[0], HEAD_REGIONS[0])).toBe(1);
+});
+
+test("a PDF does not embed the part of a photo that its page crops away", async ({ page }) => {
+  await openResults(page, {
+    step: "knee",
+    editSession: ({ photos }) => (photos[0].maskEnabled = false),
+  });
+  const [jpeg] = (await exportPdf(page)).jpegs;
+  const legRegion = { x: 0.35, y: 0.6, w: 0.3, h: 0.25 };
+  expect(await measureMaskCoverage(jpeg, HEAD_REGIONS[0])).toBe(1);
+  expect(await measureMaskCoverage(jpeg, legRegion)).toBe(0);
+});
+
+test("a mask that is placed from the export's prompt is in the export", async ({ page }) => {
+  await openResults(page, { step: "bend" });
+  await pressButton(page, "Export PDF");
+  await pressButton(page, "Place a mask");
+  await pressButton(page, "Add mask");
+  await pressButton(page, "Done");
+  const [jpeg] = (await exportPdf(page)).jpegs;
+  expect(await measureMaskCoverage(jpeg, { x: 0.4, y: 0.45, w: 0.2, h: 0.1 })).toBe(1);
 });
 
 test("an export waits until the user confirms that no face shows", async ({ page }) => {

@@ -3,7 +3,7 @@ import { createPointLookup, findLandmark } from "../../../core/measure/landmarks
 import { estimateHeadRect } from "../../../core/measure/masks";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
-import type { Point, Size } from "../../../core/model/primitives";
+import type { Point, Rect, Size } from "../../../core/model/primitives";
 import { type Pair, STAGES } from "./session-pair";
 
 // Anchors in order of preference: the closer to the ground, the less posture moves a landmark.
@@ -29,6 +29,14 @@ export function applyTransform(
 ): Point {
   const { x, y } = rotatePoint(point, rotationDeg);
   return { x: offset.x + x * scale, y: offset.y + y * scale };
+}
+
+/** The bounds, in image pixels, of what a pane of `size` shows. */
+export function getVisibleRect({ rotationDeg, scale, offset }: PhotoTransform, size: Size): Rect {
+  const corners = [0, size.width].flatMap((x) =>
+    [0, size.height].map((y) => ({ x: (x - offset.x) / scale, y: (y - offset.y) / scale })),
+  );
+  return getBounds(corners.map((corner) => rotatePoint(corner, -rotationDeg)));
 }
 
 function listSharedKeys({ before, after }: Pair<Photo>): string[] {

@@ -22,7 +22,7 @@ import {
   type TableColumn,
 } from "../../reports/domain/table-blocks";
 import { createFileTitle } from "../../reports/session-report/view-documents";
-import { alignPhotos } from "./alignment";
+import { alignPhotos, getVisibleRect } from "./alignment";
 import {
   describeChange,
   formatDifference,
@@ -78,7 +78,10 @@ async function createPaneBlock(
   const { offset, scale, rotationDeg } = transform;
   const clip = toRect(PANE_SIZE);
   const elements: DrawingElement[] = [{ kind: "rect", ...clip, color: PAPER_PALETTE.field }];
-  const uri = await context.loadMaskedPhoto(session.id, photo.id, MAX_PHOTO_SIDE_PX);
+  const uri = await context.loadMaskedPhoto(session.id, photo.id, {
+    maxSidePx: MAX_PHOTO_SIDE_PX,
+    visibleRect: getVisibleRect(transform, PANE_SIZE),
+  });
   if (uri) {
     const rect = { ...offset, w: photo.widthPx * scale, h: photo.heightPx * scale };
     elements.push({ kind: "image", uri, ...rect, rotationDeg, clip });

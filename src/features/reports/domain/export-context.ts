@@ -1,6 +1,7 @@
-import { getExportMasks, renderMaskedPicture } from "../../../core/device/pictures/masked-picture";
+import { renderMaskedPicture } from "../../../core/device/pictures/masked-picture";
 import type { Device } from "../../../core/device/types";
 import type { Photo } from "../../../core/model/photo";
+import type { Rect } from "../../../core/model/primitives";
 import type { UnitSystem } from "../../../core/model/settings";
 import type { AppServices } from "../../../core/services";
 import { ensureFacesDetected } from "../../placement/store/face-detection";
@@ -9,6 +10,13 @@ import { getSettings } from "../../settings/store/settings-store";
 import { canUseTool } from "../../subscription/store/entitlement";
 import { type Branding, NO_BRANDING, readBranding } from "./branding";
 import { toDataUri } from "./embedded-picture";
+import { maskHiddenRegions } from "./hidden-regions";
+
+interface MaskedPhotoOptions {
+  readonly maxSidePx: number;
+  /** The part that the export shows, in the photo's pixels. The rest is masked. */
+  readonly visibleRect: Rect;
+}
 
 /** What a function that builds an `ExportDocument` may use. */
 export interface ExportContext {
@@ -22,7 +30,7 @@ export interface ExportContext {
   loadMaskedPhoto(
     sessionId: string,
     photoId: string,
-    maxSidePx: number,
+    options: MaskedPhotoOptions,
   ): Promise<string | undefined>;
 }
 
@@ -62,13 +70,14 @@ export async function createExportContext(services: AppServices): Promise<Export
     units: settings.units,
     branding: canUseTool("branding") ? await readBranding(device.files, settings) : NO_BRANDING,
 
-    async loadMaskedPhoto(sessionId, photoId, maxSidePx) {
+    async loadMaskedPhoto(sessionId, photoId, { maxSidePx, visibleRect }) {
       const session = await loadSession(storage, sessionId);
       const storedPhoto = session?.photos.find(({ id }) => id === photoId);
       if (!storedPhoto?.uri) return undefined;
       const photo = await ensureFacesDetected(services, sessionId, storedPhoto);
-      if (!getExportMasks(photo)) throw new UndecidedMaskError(sessionId, photo);
-      return toDataUri(await encodeMaskedPhoto(device, photo, maxSidePx));
+      const maskedPhoto = maskHiddenRegions(photo, visibleRect);
+      if (!maskedPhoto) throw new UndecidedMaskError(sessionId, photo);
+      return toDataUri(await encodeMaskedPhoto(device, maskedPhoto, maxSidePx));
     },
   };
 }

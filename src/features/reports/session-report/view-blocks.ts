@@ -29,9 +29,9 @@ async function createPhotoBlock(
 ): Promise<Block> {
   const scale = SCREEN_TO_PAPER_SCALE;
   const frame = { width: size.width / scale, height: size.height / scale };
-  const { imageRect, shapes } = annotatePhoto(view, frame);
-  const printedSidePx = Math.max(imageRect.w, imageRect.h) * scale * PIXELS_PER_POINT;
-  const uri = await context.loadMaskedPhoto(sessionId, view.photo.id, printedSidePx);
+  const { imageRect, visibleRect, shapes } = annotatePhoto(view, frame);
+  const maxSidePx = Math.max(imageRect.w, imageRect.h) * scale * PIXELS_PER_POINT;
+  const uri = await context.loadMaskedPhoto(sessionId, view.photo.id, { maxSidePx, visibleRect });
 
   const clip = toRect(frame);
   const elements: DrawingElement[] = [{ kind: "rect", ...clip, color: PAPER_PALETTE.field }];

@@ -28,6 +28,8 @@ import type { PhotographedView, ReportRuler } from "./report-view";
 export interface PhotoAnnotation {
   /** May extend beyond the frame. */
   readonly imageRect: Rect;
+  /** The frame, in the photo's pixels. */
+  readonly visibleRect: Rect;
   readonly shapes: readonly Shape[];
 }
 
@@ -115,6 +117,12 @@ export function annotatePhoto(
   }));
   return {
     imageRect: transformRect({ x: 0, y: 0, w: photo.widthPx, h: photo.heightPx }, transform),
+    visibleRect: {
+      x: -transform.x * unitPx,
+      y: -transform.y * unitPx,
+      w: frame.width * unitPx,
+      h: frame.height * unitPx,
+    },
     shapes: [
       ...createPlumbShapes(photo, frame, transform),
       ...imageShapes.map((shape) => transformShape(shape, transform)),
