@@ -95,7 +95,7 @@ export function createMeasureShapes(
     const end = getReferenceEnd(first, second, reference, frame.rollDeg);
     shapes.push(...createLineShapes([first, end], OVERLAY_COLORS.reference, unitPx, "dashed"));
     if (!third) shapes.push(...createArc(end, first, second));
-  } else if (first && second && third && points.length === 3) {
+  } else if (first && second && third && points.length === 3 && result.measure.unit === "deg") {
     shapes.push(...createArc(first, second, third));
   }
   return [...shapes, ...createLineShapes(points, color, unitPx)];

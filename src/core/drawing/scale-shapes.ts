@@ -1,3 +1,4 @@
+import { UNIT_SUFFIXES } from "../measure/format";
 import { clamp, roundTo } from "../measure/geometry";
 import type { Measure, Range } from "../measure/types";
 import type { Drawing } from "./drawing";
@@ -16,7 +17,7 @@ export interface ScaleColors {
 }
 
 export interface ScaleReading {
-  readonly measure: Pick<Measure, "scale" | "bands" | "directions">;
+  readonly measure: Pick<Measure, "scale" | "bands" | "directions" | "unit">;
   readonly value: number;
 }
 
@@ -71,7 +72,7 @@ export function drawScale(
   width: number,
   colors: ScaleColors,
 ): Drawing {
-  const { scale, bands, directions } = measure;
+  const { scale, bands, directions, unit } = measure;
   const [min, max] = scale;
   const toX = (scaleValue: number) =>
     TRACK_INSET + ((clamp(scaleValue, min, max) - min) / (max - min)) * (width - 2 * TRACK_INSET);
@@ -100,6 +101,9 @@ export function drawScale(
     fontSize: LABEL_FONT_SIZE,
     color: colors.label,
   });
+  // With directions, the words under the scale replace the sign.
+  const formatTick = (tick: number) =>
+    `${tick < 0 && !directions ? "−" : ""}${Math.abs(tick)}${UNIT_SUFFIXES[unit]}`;
   const createTick = (tick: number): Shape[] => [
     {
       kind: "rect",
@@ -109,8 +113,7 @@ export function drawScale(
       h: TICK_LENGTH,
       color: colors.label,
     },
-    // With directions, the words under the scale replace the sign.
-    createLabel(`${tick < 0 && !directions ? "−" : ""}${Math.abs(tick)}`, toX(tick), 1, "middle"),
+    createLabel(formatTick(tick), toX(tick), 1, "middle"),
   ];
 
   const bandShapes = bands

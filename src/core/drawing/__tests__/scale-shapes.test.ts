@@ -26,6 +26,11 @@ test.each([
   expect(listScaleTicks(range)).toEqual(expectedTicks);
 });
 
+test("the tick labels have the unit", () => {
+  const { elements } = drawScale({ measure: CRANIOVERTEBRAL, value: 44 }, 420, COLORS);
+  expect(elements).toContainEqual(expect.objectContaining({ text: "50°" }));
+});
+
 test("the cursor is centred on the value", () => {
   const [cursor] = findElements(44, "black");
   expect(cursor.x + cursor.w / 2).toBeCloseTo(150);

@@ -24,27 +24,30 @@ export function MaskPrompt({ error: { sessionId, photo }, onDecided, onCancel }:
     onDecided();
   }
 
+  function openMaskTool() {
+    navigation.navigate("Editor", { sessionId, photoId: photo.id, tool: "mask" });
+  }
+
   return (
-    <Row gap="sm" align="stretch">
-      <StoredImage path={photo.uri} contentFit="contain" style={styles.photo} />
-      <Column fill>
-        <Notice
-          kind="warning"
-          onDismiss={onCancel}
-          message="No face was found in this photo. If one shows, cover it before exporting."
-        >
-          <Button
-            compact
-            label="Place a mask"
-            onPress={() =>
-              navigation.navigate("Editor", { sessionId, photoId: photo.id, tool: "mask" })
-            }
+    <Column gap="sm">
+      <Row gap="sm" align="stretch">
+        <StoredImage path={photo.uri} contentFit="contain" style={styles.photo} />
+        <Column fill justify="center">
+          <Notice
+            kind="warning"
+            onDismiss={onCancel}
+            message="No face was found. If one shows, cover it."
           />
-          <Button compact variant="secondary" label="No face shows" onPress={confirmNoFace} />
-        </Notice>
-      </Column>
-    </Row>
+        </Column>
+      </Row>
+      <Row gap="sm">
+        <Button compact fill variant="secondary" label="No face shows" onPress={confirmNoFace} />
+        <Button compact fill label="Place a mask" onPress={openMaskTool} />
+      </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: 96, borderRadius: RADII.field } });
+const styles = StyleSheet.create({
+  photo: { width: 84, minHeight: 104, borderRadius: RADII.field },
+});

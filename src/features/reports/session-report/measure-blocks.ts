@@ -64,7 +64,9 @@ function createMeasureBlock(
     { block: createTextBlock(valueText, { style: "value", width, align: "end" }) },
   ]);
 
-  const references = listFootnotes([measure]).map((text) => `[${footnotes.indexOf(text) + 1}]`);
+  const references = listFootnotes([measure])
+    .map((text) => `[${footnotes.indexOf(text) + 1}]`)
+    .sort();
   const rangeWidth = width - measureText(detailText, PAPER_TEXT_STYLES.label) - TEXT_GAP;
   const rangeRow = combineBlocks([
     {
@@ -86,7 +88,7 @@ function createMeasureBlock(
     titleRow,
     rangeRow,
     createScaleBlock(measure, width),
-    ...terms.map((term) => createValueRow(term, width)),
+    ...terms.map((term) => ({ ...createValueRow(term, width), spaceBefore: 2 })),
   ]);
 }
 
@@ -100,12 +102,9 @@ export function listMeasureBlocks({ measures, rulers }: ReportView, width: numbe
 }
 
 /** Lists the numbered notes to which the measure blocks of `view` refer, and what was left out. */
-export function listFootnoteBlocks(
-  { measures, notAssessedText }: ReportView,
-  width: number,
-): Block[] {
-  const notes = listFootnotes(measures).map((text, index) => `[${index + 1}] ${text}`);
-  return [notes.join(" "), notAssessedText ?? ""]
+export function listFootnoteBlocks({ measures, note = "" }: ReportView, width: number): Block[] {
+  const footnotes = listFootnotes(measures).map((text, index) => `[${index + 1}] ${text}`);
+  return [footnotes.join(" "), note]
     .filter(Boolean)
     .map((text) => createTextBlock(text, { style: "caption", width, spaceBefore: 7 }));
 }

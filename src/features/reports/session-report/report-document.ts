@@ -19,6 +19,7 @@ import {
   createHeadingBlock,
   createParagraphBlocks,
   createTextBlock,
+  stackBlocks,
 } from "../domain/blocks";
 import type { ExportContext } from "../domain/export-context";
 import type { ExportDocument } from "../domain/page-layout";
@@ -60,16 +61,16 @@ function listExplanationBlocks(views: readonly ReportView[]): Block[] {
   const measures = views.flatMap((view) => view.measures.map(({ result }) => result.measure));
   const descriptions = [...new Set(measures.map(({ description }) => description))];
   if (descriptions.length === 0) return [];
-  const rows = descriptions.map((description) => {
+  const explanations = descriptions.map((description) => {
     const names = measures
       .filter((measure) => measure.description === description)
       .map(({ name }) => name);
-    return [{ text: [...new Set(names)].join(", "), style: "strong" } as const, description];
+    return stackBlocks([
+      createTextBlock([...new Set(names)].join(", "), { style: "strong", spaceBefore: 5 }),
+      createTextBlock(description),
+    ]);
   });
-  return [
-    createHeadingBlock("What the measures mean"),
-    ...createTableBlocks([{ title: "Measure" }, { title: "Explanation", weight: 2.6 }], rows),
-  ];
+  return [createHeadingBlock("What the measures mean"), ...explanations];
 }
 
 function listConclusionBlocks(conclusion: string): Block[] {

@@ -39,7 +39,7 @@ function MeasuredView({ sessionId, view, getChange }: ViewProps<PhotographedView
             <ValueList items={view.rulers} />
           </Card>
         )}
-        <Notice message={view.notAssessedText} />
+        <Notice message={view.note} />
       </Column>
     </Container>
   );

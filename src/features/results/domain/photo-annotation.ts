@@ -59,12 +59,12 @@ function createPlumbShapes(photo: Photo, frame: Size, transform: Transform): Sha
   return ends ? createLineShapes(ends, OVERLAY_COLORS.unflagged, 0.7, "thin") : [];
 }
 
-/** The vertex of an angle, the middle of a leaning segment, or else any point of the overlay. */
+/** The vertices of a polyline, the middle of a leaning segment, or else either end of a segment. */
 function listLabelAnchors({ path, reference }: MeasureOverlay, photo: Photo): Point[] {
   const points = path.map(createPointLookup(photo.landmarks));
   const [first, second] = points;
-  if (second && points.length === 3) return [second];
-  if (first && second && points.length === 2 && reference === "vertical") {
+  if (points.length > 2) return points.slice(1, -1);
+  if (first && second && reference === "vertical") {
     return [getMidpoint(first, second)];
   }
   return points;
@@ -94,7 +94,7 @@ function createRulerLabel({ line, name, valueText }: ReportRuler): PhotoLabel {
 
 /** Crops the photo of `view` to the body and draws its measures, rulers and labels. */
 export function annotatePhoto(
-  { photo, measures, rulers }: PhotographedView,
+  { slot, photo, measures, rulers }: PhotographedView,
   frame: Size,
 ): PhotoAnnotation {
   const transform = framePhoto(photo, frame);
@@ -124,7 +124,7 @@ export function annotatePhoto(
       h: frame.height * unitPx,
     },
     shapes: [
-      ...createPlumbShapes(photo, frame, transform),
+      ...(slot.movement ? [] : createPlumbShapes(photo, frame, transform)),
       ...imageShapes.map((shape) => transformShape(shape, transform)),
       ...createLabelShapes(labels, frame),
     ],

@@ -45,11 +45,21 @@ function compareWorstFirst(a: ReportMeasure, b: ReportMeasure): number {
   );
 }
 
-function describeEvidence({ slot, result, valueText, status }: LocatedMeasure): string {
-  const { side } = result.measure;
-  const location = side ? SIDE_LABELS[side] : slot.title;
+/** The side or the view; or the measure, where several of the view can give the same finding. */
+function describeSource({ slot, title, result }: LocatedMeasure): string {
+  if (result.measure.side) return SIDE_LABELS[result.measure.side];
+  const sourceCount = slot.measures
+    .map((measure) => Object.values((measure.gradedBy ?? measure).findings ?? {}))
+    .filter((findings) =>
+      findings.some((finding) => finding.title === result.finding?.title),
+    ).length;
+  return sourceCount > 1 ? `${title} (${slot.title.toLowerCase()})` : slot.title;
+}
+
+function describeEvidence(measure: LocatedMeasure): string {
+  const { result, valueText, status } = measure;
   const words = [valueText, describeDirection(result), status.estimated && "(estimated)"];
-  return `${location}: ${words.filter(Boolean).join(" ")}`;
+  return `${describeSource(measure)}: ${words.filter(Boolean).join(" ")}`;
 }
 
 function mergeFindings(measures: readonly LocatedMeasure[]): ReportFinding[] {

@@ -20,8 +20,8 @@ export interface ReportView {
   readonly photo?: Photo;
   readonly measures: readonly ReportMeasure[];
   readonly rulers: readonly ReportRuler[];
-  /** Names the measures that have no value. Absent when there are none. */
-  readonly notAssessedText?: string;
+  /** Names the measures that have no value, or says why the view has none. */
+  readonly note?: string;
   /** Why the landmarks of this view keep the session from being saved, if they do. */
   readonly problemText?: string;
 }
@@ -44,8 +44,18 @@ function describeProblem({
   return `${slot.title} needs these points before you can save: ${names}.`;
 }
 
+function createNote({ slot, notAssessed }: SlotResults): string | undefined {
+  if (slot.phase === "neutral")
+    return "The starting position, from which each movement is measured.";
+  if (notAssessed.length === 0) return undefined;
+  const note = `Not assessed: ${notAssessed.map(getMeasureTitle).join(", ")}.`;
+  return slot.neutralSlotId
+    ? `${note} It needs the points of this photo and of the start photo.`
+    : note;
+}
+
 export function createReportView(slotResults: SlotResults, units: UnitSystem): ReportView {
-  const { slot, photo, results, notAssessed } = slotResults;
+  const { slot, photo, results } = slotResults;
   return {
     slot,
     photo,
@@ -55,10 +65,7 @@ export function createReportView(slotResults: SlotResults, units: UnitSystem): R
       name: `Ruler ${index + 1}`,
       valueText: formatLength(measureLine(line, photo?.scalePxPerCm), units),
     })),
-    notAssessedText:
-      notAssessed.length > 0
-        ? `Not assessed: ${notAssessed.map(getMeasureTitle).join(", ")}.`
-        : undefined,
+    note: createNote(slotResults),
     problemText: describeProblem(slotResults),
   };
 }

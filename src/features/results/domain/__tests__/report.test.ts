@@ -44,6 +44,14 @@ describe("summary", () => {
     ]);
   });
 
+  test("a finding that two measures of a view can give names its measure", () => {
+    // atan(30 / 200) = 8.5°
+    const photo = buildPhoto("bend", { hump_L: [400, 300], hump_R: [600, 330] });
+    expect(buildReport("bend", [photo]).summary.findings).toMatchObject([
+      { evidenceText: "Rib hump (forward bend): 8.5° right side lower" },
+    ]);
+  });
+
   test("the headline counts the measures outside their range", () => {
     const { summary } = buildReport("view_analysis", [NORMAL_NECK, MARKED_NECK]);
     expect(summary.headline).toBe("1 of 2 measures outside the normal range");
@@ -136,7 +144,14 @@ describe("what was left out", () => {
     const report = buildReport("bend", [
       buildPhoto("bend", { acromion_L: [300, 400], acromion_R: [700, 400] }),
     ]);
-    expect(report.views[0].notAssessedText).toBe("Not assessed: Rib hump.");
+    expect(report.views[0].note).toBe("Not assessed: Rib hump.");
+  });
+
+  test("a movement without its start photo says that it needs one", () => {
+    const step = { testType: "range_of_motion", motionKeys: ["trunk_sagittal"] };
+    const points = { trochanter: [500, 900], C7: [900, 800] };
+    const photo = buildPhoto("right", points, { slotId: "trunk_flexion" });
+    expect(buildReport(step, [photo]).views[1].note).toContain("start photo");
   });
 
   test("views without a photo are named", () => {
