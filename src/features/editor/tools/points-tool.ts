@@ -7,6 +7,7 @@ import {
   getMeasureTitle,
 } from "../../../core/measure/format";
 import { evaluateSlot, findNeutralPhoto } from "../../../core/measure/session-results";
+import { listSideWarnings } from "../../../core/measure/side-warnings";
 import { listVisibleLandmarks } from "../../../core/measure/slots";
 import type { MeasureResult } from "../../../core/measure/types";
 import type { Point } from "../../../core/model/primitives";
@@ -62,7 +63,10 @@ export const POINTS_TOOL: EditorTool = {
   describeCanvas(editor) {
     const { photo, slot } = editor;
     const landmarks = listVisibleLandmarks(photo, slot);
-    const results = evaluateSlot(slot, photo, findNeutralPhoto(editor.session, slot));
+    const hasSideWarning = listSideWarnings(photo, slot).length > 0;
+    const results = hasSideWarning
+      ? []
+      : evaluateSlot(slot, photo, findNeutralPhoto(editor.session, slot));
     const prompt = getPointPrompt(photo, slot, editor.state);
     return {
       points: landmarks.map(toLandmarkPoint),
