@@ -6,6 +6,7 @@ import { getSamplePath } from "../support/samples";
 import { getButton, pressButton } from "./support/actions";
 import { seedStorage } from "./support/browser-storage";
 import { downloadFiles, measureMaskCoverage, readPdf } from "./support/downloads";
+import { performTouches } from "./support/editor";
 import { expect, test } from "./support/test";
 
 // Patches of pure colour, painted on the right-side sample, show where a face or a knee ends up.
@@ -91,14 +92,9 @@ test("the wipe follows touch, mouse and keyboard", async ({ page }) => {
   const { x, y, width } = await slider.boundingBox();
   const getPoint = (percent) => ({ x: x + (width * percent) / 100, y: y + 200 });
 
-  const client = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    client.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await touch("touchStart", getPoint(50));
-  await touch("touchMove", getPoint(35));
-  await touch("touchMove", getPoint(20));
-  await expect(slider).toHaveAttribute("aria-valuenow", "20");
-  await touch("touchEnd");
+  await performTouches(page, [[getPoint(50)], [getPoint(35)], [getPoint(20)]], () =>
+    expect(slider).toHaveAttribute("aria-valuenow", "20"),
+  );
 
   await slider.hover();
   await page.mouse.down();

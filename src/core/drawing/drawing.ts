@@ -13,7 +13,7 @@ export interface ImageElement extends Rect {
 }
 
 /** An illustration, fitted into its rectangle. */
-export interface SvgElement extends Rect {
+interface SvgElement extends Rect {
   readonly kind: "svg";
   /** An `<svg>` with a `viewBox`. It is not escaped, so it must not contain user text. */
   readonly markup: string;

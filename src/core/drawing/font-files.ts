@@ -2,7 +2,7 @@ import { FONT_ASSETS } from "./font-assets";
 
 export type FontAsset = (typeof FONT_ASSETS)[keyof typeof FONT_ASSETS];
 
-export interface FontFile {
+interface FontFile {
   readonly family: string;
   readonly base64: string;
 }

@@ -1,14 +1,14 @@
 import { clamp } from "../measure/geometry";
 import type { Point, Rect, Size } from "../model/primitives";
 
-export interface LabelRequest {
+interface LabelRequest {
   /** The points at which the label's leader line may end. There must be at least one. */
   readonly anchors: readonly Point[];
   /** Narrower than half of the frame, less `LABEL_GAP` on each side. */
   readonly size: Size;
 }
 
-export interface PlacedLabel<T> {
+interface PlacedLabel<T> {
   readonly request: T;
   readonly anchor: Point;
   /** Smaller than `request.size` when the labels of a column would not otherwise fit. */

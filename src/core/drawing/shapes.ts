@@ -13,14 +13,14 @@ export interface PolylineShape {
   readonly opacity?: number;
 }
 
-export interface CircleShape {
+interface CircleShape {
   readonly kind: "circle";
   readonly center: Point;
   readonly radius: number;
   readonly color: string;
 }
 
-export interface RectShape {
+interface RectShape {
   readonly kind: "rect";
   readonly x: number;
   readonly y: number;

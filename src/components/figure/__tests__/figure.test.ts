@@ -11,7 +11,7 @@ import { poseSlotFigure } from "../slot-figure";
 
 const MOTION_SLOTS = listRangeOfMotionSlots({ motionKeys: MOTIONS.map(({ key }) => key) });
 
-function photographFigure(slot) {
+function buildFigurePhoto(slot) {
   const imagePoints = [...locateLandmarks(poseSlotFigure(slot))].map(([key, { x, y }]) => [
     key,
     [750 + 10 * x, 2000 - 10 * y],
@@ -43,7 +43,7 @@ test.each([
 );
 
 test.each(VIEW_ANALYSIS_SLOTS)("the standing figure measures normal in view $id", (slot) => {
-  const results = evaluateSlot(slot, photographFigure(slot));
+  const results = evaluateSlot(slot, buildFigurePhoto(slot));
   expect(results.map(({ measure, flag }) => [measure.key, flag])).toEqual(
     slot.measures.map(({ key }) => [key, "normal"]),
   );
@@ -55,8 +55,8 @@ test.each(MOTION_SLOTS.filter(({ phase }) => phase === "end"))(
     const neutralSlot = MOTION_SLOTS.find(({ id }) => id === slot.neutralSlotId);
     const [result] = evaluateSlot(
       slot,
-      photographFigure(slot),
-      neutralSlot && photographFigure(neutralSlot),
+      buildFigurePhoto(slot),
+      neutralSlot && buildFigurePhoto(neutralSlot),
     );
     expect(result.flag).toBe("normal");
   },

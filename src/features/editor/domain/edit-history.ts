@@ -2,7 +2,7 @@ import type { Photo } from "../../../core/model/photo";
 
 const MAX_EDIT_COUNT = 200;
 
-export interface PhotoEdit {
+interface PhotoEdit {
   readonly before: Photo;
   readonly after: Photo;
   /** Consecutive edits with the same key, such as nudges of one point, are undone together. */
@@ -10,7 +10,7 @@ export interface PhotoEdit {
 }
 
 /** Both stacks have their most recent edit first. */
-export interface EditHistory {
+interface EditHistory {
   readonly undoStack: readonly PhotoEdit[];
   readonly redoStack: readonly PhotoEdit[];
 }

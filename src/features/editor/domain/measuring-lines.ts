@@ -41,7 +41,7 @@ export function createCalibrationFormSchema(units: UnitSystem) {
   });
 }
 
-export interface MeasuringLine extends Line {
+interface MeasuringLine extends Line {
   readonly id: string;
   readonly name: string;
 }

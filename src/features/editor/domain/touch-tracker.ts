@@ -10,7 +10,7 @@ const TAP_TOLERANCE = 8;
 const LONG_PRESS_TAP_TOLERANCE = 1;
 export const LONG_PRESS_MS = 350;
 
-export interface Touch extends Point {
+interface Touch extends Point {
   readonly id: number;
 }
 

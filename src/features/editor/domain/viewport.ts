@@ -6,7 +6,7 @@ export interface Viewport extends Point {
   readonly scale: number;
 }
 
-export interface CanvasGeometry {
+interface CanvasGeometry {
   readonly canvasSize: Size;
   readonly imageSize: Size;
 }

@@ -2,7 +2,7 @@ import type { Pose } from "../../../components/figure/pose";
 import type { Scene } from "../../../components/figure/scene";
 import type { BodyArea } from "../../../core/model/primitives";
 
-export type ExerciseGoal = "correction" | "strengthening" | "relief";
+type ExerciseGoal = "correction" | "strengthening" | "relief";
 
 /** `arrows` appear on the end position only. */
 export interface Illustration extends Pick<Scene, "props" | "arrows" | "focus"> {

@@ -1,11 +1,11 @@
 /** Exercise ids for a value below and above the normal range, most useful first. */
-export interface FindingExercises {
+interface FindingExercises {
   readonly low?: readonly string[];
   readonly high?: readonly string[];
 }
 
 /** A left-right difference gets the same exercises either way, since each works both sides. */
-const forEitherSide = (...exerciseIds: string[]) => ({ low: exerciseIds, high: exerciseIds });
+const applyToBothSides = (...exerciseIds: string[]) => ({ low: exerciseIds, high: exerciseIds });
 
 const NECK_BEND = { low: ["neck-side-stretch", "neck-side-press"] };
 const ARM_RAISE = { low: ["wall-climb", "wall-angel"] };
@@ -40,11 +40,11 @@ export const FINDING_EXERCISES: Readonly<Record<string, FindingExercises>> = {
     low: ["single-leg-balance", "foot-roll", "calf-stretch"],
     high: ["towel-curl", "heel-raise", "calf-stretch"],
   },
-  head_tilt: forEitherSide("neck-side-stretch", "neck-side-press"),
-  shoulder_level: forEitherSide("wall-angel", "neck-side-stretch", "band-pull-down"),
-  scapula_level: forEitherSide("band-pull-down", "wall-push-up", "wall-angel"),
-  trunk_lean_sideways: forEitherSide("side-plank", "side-bend", "bird-dog"),
-  pelvis_level: forEitherSide("side-leg-raise", "side-plank", "single-leg-balance"),
+  head_tilt: applyToBothSides("neck-side-stretch", "neck-side-press"),
+  shoulder_level: applyToBothSides("wall-angel", "neck-side-stretch", "band-pull-down"),
+  scapula_level: applyToBothSides("band-pull-down", "wall-push-up", "wall-angel"),
+  trunk_lean_sideways: applyToBothSides("side-plank", "side-bend", "bird-dog"),
+  pelvis_level: applyToBothSides("side-leg-raise", "side-plank", "single-leg-balance"),
   neck_flexion: { low: ["neck-nod", "chin-tuck"] },
   neck_extension: { low: ["neck-nod", "kneeling-head-lift"] },
   neck_bend_left: NECK_BEND,

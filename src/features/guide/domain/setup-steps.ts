@@ -1,6 +1,6 @@
 import type { Scene } from "../../../components/figure/scene";
 
-export interface GuidePicture {
+interface GuidePicture {
   readonly caption: string;
   readonly scene: Scene;
 }

@@ -47,8 +47,8 @@ function classifyChange(before: Measurement, after: Measurement, threshold: numb
   if (before.mode !== after.mode) return "incomparable";
   if (!exceedsError(after.value - before.value)) return "within_error";
   if (optimum === undefined) return "changed";
-  const staysNormal = before.flag === "normal" && after.flag === "normal";
-  if (staysNormal && !hasOpenNormalRange(measure)) return "changed";
+  const areBothNormal = before.flag === "normal" && after.flag === "normal";
+  if (areBothNormal && !hasOpenNormalRange(measure)) return "changed";
 
   // A value that crosses the optimum can move far and end no closer to it.
   const gain =

@@ -16,7 +16,7 @@ const VALUE_PADDING_SHARE = 0.04;
 const TIME_PADDING = 12;
 const DATE_LABEL_SPACING = 105;
 
-export interface ValueAxis {
+interface ValueAxis {
   readonly min: number;
   readonly max: number;
   /** Evenly spaced round values from `min` to `max`. */

@@ -23,7 +23,7 @@ const SERIES_PATTERNS = [
 ] as const;
 
 /** A series is told apart by its colour, its dashes and its marker, a regular polygon. */
-export interface SeriesStyle {
+interface SeriesStyle {
   readonly color: string;
   readonly hollowColor: string;
   readonly dashLength?: number;

@@ -140,7 +140,7 @@ function createChartBlocks(sessions: Pair<Session>, history: readonly Measuremen
   return rows.length > 0 ? [createHeadingBlock("Over time"), ...rows] : [];
 }
 
-const createKeyBlocks = (changes: readonly Change[]) =>
+const createLegendBlocks = (changes: readonly Change[]) =>
   createParagraphBlocks(explainVerdicts(changes), { style: "caption", spaceBefore: 6 });
 
 function createTitles({ subject, sessions }: Comparison, documentName: string) {
@@ -163,7 +163,7 @@ export async function buildComparisonPicture(
   return {
     ...titles,
     fileTitle: `${titles.fileTitle} ${view.slot.title}`,
-    blocks: [...viewBlocks, ...createKeyBlocks(view.changes)],
+    blocks: [...viewBlocks, ...createLegendBlocks(view.changes)],
   };
 }
 
@@ -184,7 +184,7 @@ export async function buildProgressReport(
     createHeadingBlock("Summary"),
     createTextBlock(summarizeChanges(changes), { style: "strong" }),
     ...changes.filter(isRealChange).map((change) => createTextBlock(describeChange(change))),
-    ...createKeyBlocks(changes),
+    ...createLegendBlocks(changes),
   ];
   for (const view of views) blocks.push(...(await createViewBlocks(context, sessions, view)));
   blocks.push(...createChartBlocks(sessions, history));

@@ -77,7 +77,7 @@ export function stackBlocks(blocks: readonly Block[]): Block {
   return { height, elements, spaceBefore: blocks[0]?.spaceBefore };
 }
 
-export interface PositionedBlock {
+interface PositionedBlock {
   readonly block: Block;
   readonly x?: number;
   readonly y?: number;

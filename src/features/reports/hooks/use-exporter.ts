@@ -19,7 +19,7 @@ import type { ExportDocument } from "../domain/page-layout";
 
 export type ExportDestination = "save" | "share";
 
-export type ExportState =
+type ExportState =
   | { readonly status: "idle" }
   | { readonly status: "running"; readonly progress: number; readonly capture?: CaptureRequest }
   | { readonly status: "needsMask"; readonly error: UndecidedMaskError; retry(): void }

@@ -24,7 +24,7 @@ export function SessionLinks({ session, previousSessionId }: SessionLinksProps) 
   const { deleteSession, showTimeline } = useSessionFlow();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function deleteAndLeave() {
+  async function deleteAndShowTimeline() {
     await deleteSession(session);
     showTimeline(subjectId);
   }
@@ -78,7 +78,7 @@ export function SessionLinks({ session, previousSessionId }: SessionLinksProps) 
           title="Delete this assessment?"
           message="Its photos, videos and measures are deleted from this device. This cannot be undone."
           confirmLabel="Delete"
-          onConfirm={deleteAndLeave}
+          onConfirm={deleteAndShowTimeline}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { createStatus, type ResultStatus } from "./report-measure";
 export const NEUTRAL_ZERO_EXPLANATION =
   "Degrees from the neutral standing position, which is 0. A middle number other than 0 shows how far the joint stops short of neutral. A question mark stands for a direction that was not measured.";
 
-export interface MotionCell {
+interface MotionCell {
   readonly label: string;
   readonly text: string;
   /** Absent for a side that was not assessed. */

@@ -25,7 +25,7 @@ import type { ReportMeasure } from "./report-measure";
 import type { PhotographedView, ReportRuler } from "./report-view";
 
 /** A photo's position in its frame, and what is drawn over it, in the frame's coordinates. */
-export interface PhotoAnnotation {
+interface PhotoAnnotation {
   /** May extend beyond the frame. */
   readonly imageRect: Rect;
   /** The frame, in the photo's pixels. */

@@ -1,5 +1,5 @@
 import type { Exercise } from "../exercise";
-import { ALL_FOURS, KNEELING_LEG, MAT, plantFoot, SUPINE } from "./positions";
+import { ALL_FOURS, KNEELING_LEG, MAT, poseFootOnFloor, SUPINE } from "./positions";
 
 const TABLETOP_LEG = { angles: [180, 90], endAngle: 75 } as const;
 
@@ -161,7 +161,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
     frequency: "3 days a week",
     caution: "Keep the weight on the shoulder blades, not the neck, and do not arch.",
     illustration: {
-      start: { ...SUPINE, leg: plantFoot(42) },
+      start: { ...SUPINE, leg: poseFootOnFloor(42) },
       end: { hip: [-4, 33], pelvis: -114, thoracic: -2, neck: 20 },
       props: [MAT],
       arrows: ["-8,50 -8,68"],

@@ -1,5 +1,5 @@
 import type { Exercise } from "../exercise";
-import { CHAIR, MAT, plantFoot, pressWall, SEATED } from "./positions";
+import { CHAIR, MAT, poseFootOnFloor, poseHandOnWall, SEATED } from "./positions";
 
 const SEATED_FEET = { x: 14, y: -7, w: 70, h: 70 };
 
@@ -19,8 +19,19 @@ export const FEET_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "Never stretch a calf that is hot, swollen or suddenly painful: see a doctor.",
     illustration: {
-      start: { form: "side", hip: [32, 91], arm: pressWall(76, 130), leg: plantFoot(32) },
-      end: { hip: [16, 84], pelvis: 20, neck: -8, leg: plantFoot(-17.5), otherLeg: plantFoot(32) },
+      start: {
+        form: "side",
+        hip: [32, 91],
+        arm: poseHandOnWall(76, 130),
+        leg: poseFootOnFloor(32),
+      },
+      end: {
+        hip: [16, 84],
+        pelvis: 20,
+        neck: -8,
+        leg: poseFootOnFloor(-17.5),
+        otherLeg: poseFootOnFloor(32),
+      },
       props: [{ kind: "wall", x: 76 }],
       arrows: ["-20,96 0,96"],
     },
@@ -40,7 +51,7 @@ export const FEET_EXERCISES: readonly Exercise[] = [
     frequency: "3 days a week",
     caution: "Do not let the ankles roll outward at the top.",
     illustration: {
-      start: { form: "side", arm: pressWall(46, 130) },
+      start: { form: "side", arm: poseHandOnWall(46, 130) },
       end: { hip: [5.4, 97.6], leg: { endAngle: -36, toeAngle: 36 } },
       props: [{ kind: "wall", x: 46 }],
       arrows: ["-16,8 -16,32"],
@@ -61,7 +72,7 @@ export const FEET_EXERCISES: readonly Exercise[] = [
     frequency: "3 days a week",
     caution: "Rest if the shin cramps or burns.",
     illustration: {
-      start: { ...SEATED, leg: plantFoot(48) },
+      start: { ...SEATED, leg: poseFootOnFloor(48) },
       end: { leg: { target: [48, 8.2], endAngle: 28 } },
       props: [CHAIR],
       arrows: ["74,4 75,11 72,19"],
@@ -83,7 +94,7 @@ export const FEET_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "If the sole cramps, stop and stretch the toes upward.",
     illustration: {
-      start: { ...SEATED, leg: plantFoot(48) },
+      start: { ...SEATED, leg: poseFootOnFloor(48) },
       end: { leg: { target: [48, 7.9], endAngle: 12, toeAngle: -42 } },
       props: [CHAIR, { kind: "strip", fromX: 40, toX: 78 }],
       arrows: ["78,10 68,10"],
@@ -106,7 +117,7 @@ export const FEET_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "If you have had a fall, keep a hand on the wall throughout.",
     illustration: {
-      start: { form: "side", otherArm: pressWall(52, 128), otherLeg: plantFoot(0) },
+      start: { form: "side", otherArm: poseHandOnWall(52, 128), otherLeg: poseFootOnFloor(0) },
       end: { hip: [0, 90.7], leg: { angles: [56, -14], endAngle: -22 } },
       props: [{ kind: "wall", x: 52 }],
       arrows: ["-20,16 -20,42"],
@@ -127,7 +138,7 @@ export const FEET_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "Skip this if the foot is numb, bruised or has broken skin.",
     illustration: {
-      start: { ...SEATED, leg: { target: [43, 14.2] }, otherLeg: plantFoot(28) },
+      start: { ...SEATED, leg: { target: [43, 14.2] }, otherLeg: poseFootOnFloor(28) },
       end: { leg: { target: [53, 14.2], endAngle: 6 } },
       props: [CHAIR, { kind: "ball", x: 55 }],
       arrows: ["62,22 75,22"],

@@ -4,8 +4,8 @@ import {
   CHAIR,
   KNEELING_LEG,
   MAT,
-  plantFoot,
-  pressWall,
+  poseFootOnFloor,
+  poseHandOnWall,
   SIDE_HAND_ON_HIP,
   SUPINE,
 } from "./positions";
@@ -31,7 +31,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         hip: [0, 47.4],
         arm: SIDE_HAND_ON_HIP,
         leg: KNEELING_LEG,
-        otherLeg: plantFoot(54),
+        otherLeg: poseFootOnFloor(54),
       },
       end: {
         hip: [16, 44.3],
@@ -62,7 +62,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         ...SUPINE,
         arm: { angles: [118, 135], hand: "fist" },
         leg: { angles: [172, 105], endAngle: 105 },
-        otherLeg: plantFoot(48),
+        otherLeg: poseFootOnFloor(48),
       },
       end: {
         arm: { angles: [128, 162], hand: "fist" },
@@ -93,7 +93,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         pelvis: 28,
         neck: -10,
         arm: { angles: [82, 86] },
-        leg: plantFoot(38),
+        leg: poseFootOnFloor(38),
       },
       end: { hip: [38, 91], pelvis: 0, neck: 0 },
       props: [CHAIR],
@@ -118,7 +118,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
       start: {
         form: "front",
         arm: FRONTAL_HAND_ON_HIP,
-        otherArm: pressWall(56, 126),
+        otherArm: poseHandOnWall(56, 126),
         otherLeg: VERTICAL_LIMB,
       },
       end: { leg: { angles: [30, 30], endAngle: 30 } },
@@ -141,8 +141,8 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     frequency: "3 days a week",
     caution: "Clear the floor first, and stay near a support.",
     illustration: {
-      start: { form: "front", hip: [0, 90.9], arm: FRONTAL_HAND_ON_HIP, leg: plantFoot(11) },
-      end: { hip: [16, 88.8], leg: plantFoot(43), otherLeg: plantFoot(11) },
+      start: { form: "front", hip: [0, 90.9], arm: FRONTAL_HAND_ON_HIP, leg: poseFootOnFloor(11) },
+      end: { hip: [16, 88.8], leg: poseFootOnFloor(43), otherLeg: poseFootOnFloor(11) },
       props: [{ kind: "band", from: "thigh", to: "otherThigh" }],
       arrows: ["50,38 70,38"],
     },
@@ -164,7 +164,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     illustration: {
       start: {
         form: "front",
-        arm: pressWall(70, 130),
+        arm: poseHandOnWall(70, 130),
         otherArm: FRONTAL_HAND_ON_HIP,
         leg: { angles: [22, 22], endAngle: 22 },
         otherLeg: VERTICAL_LIMB,
@@ -192,7 +192,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     frequency: "3 days a week",
     caution: "Stay higher if the kneecaps hurt, and keep breathing.",
     illustration: {
-      start: { form: "side", hip: [0, 82.6], arm: { angles: [4, 16] }, leg: plantFoot(36) },
+      start: { form: "side", hip: [0, 82.6], arm: { angles: [4, 16] }, leg: poseFootOnFloor(36) },
       end: { hip: [0, 64], arm: { angles: [10, 48] } },
       props: [{ kind: "wall", x: -12.4 }],
       arrows: ["28,122 28,96"],
@@ -213,7 +213,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "Loop a towel round the ankle if you cannot reach it without arching.",
     illustration: {
-      start: { form: "side", otherArm: pressWall(48, 130), otherLeg: VERTICAL_LIMB },
+      start: { form: "side", otherArm: poseHandOnWall(48, 130), otherLeg: VERTICAL_LIMB },
       end: {
         arm: { target: [-25, 94], endAngle: -10, hand: "fist" },
         leg: { angles: [-8, -152], endAngle: -200 },

@@ -8,15 +8,15 @@ const PALM_DEPTH = 2.6;
 export const MAT: SceneProp = { kind: "mat" };
 export const CHAIR: SceneProp = { kind: "chair", x: 0 };
 
-export function plantFoot(x: number): LegPose {
+export function poseFootOnFloor(x: number): LegPose {
   return { target: [x, ANKLE_HEIGHT] };
 }
 
-export function plantHand(x: number): ArmPose {
+export function poseHandOnFloor(x: number): ArmPose {
   return { target: [x, PALM_DEPTH], endAngle: 90, hand: "flat" };
 }
 
-export function pressWall(wallX: number, height: number): ArmPose {
+export function poseHandOnWall(wallX: number, height: number): ArmPose {
   return { target: [wallX - PALM_DEPTH, height], endAngle: 180, hand: "flat" };
 }
 
@@ -27,7 +27,7 @@ export const SEATED: Pose = {
   form: "side",
   hip: [0, 54],
   arm: { target: [21, 63], endAngle: 78, hand: "flat" },
-  leg: plantFoot(43),
+  leg: poseFootOnFloor(43),
 };
 
 /** On the back with the knees bent and the head towards -x. */
@@ -38,7 +38,7 @@ export const SUPINE: Pose = {
   neck: -14,
   head: 8,
   arm: { angles: [78, 87], endAngle: 86, hand: "flat" },
-  leg: plantFoot(48),
+  leg: poseFootOnFloor(48),
 };
 
 /** Face down with the head towards +x. */
@@ -55,6 +55,6 @@ export const ALL_FOURS: Pose = {
   hip: [0, 47.4],
   pelvis: 80,
   neck: 4,
-  arm: plantHand(48),
+  arm: poseHandOnFloor(48),
   leg: KNEELING_LEG,
 };

@@ -1,6 +1,6 @@
 import { RELAXED_FRONTAL_ARM } from "../../../../components/figure/pose";
 import type { Exercise } from "../exercise";
-import { plantFoot, pressWall } from "./positions";
+import { poseFootOnFloor, poseHandOnWall } from "./positions";
 
 export const SHOULDERS_EXERCISES: readonly Exercise[] = [
   {
@@ -41,7 +41,13 @@ export const SHOULDERS_EXERCISES: readonly Exercise[] = [
     caution: "Skip this if a shoulder has ever dislocated. Ease off if the hands tingle.",
     illustration: {
       start: { form: "side", hip: [-10, 91], arm: { target: [-25, 99], hand: "fist" } },
-      end: { hip: [14, 87], pelvis: 3, thoracic: -4, leg: plantFoot(36), otherLeg: plantFoot(-10) },
+      end: {
+        hip: [14, 87],
+        pelvis: 3,
+        thoracic: -4,
+        leg: poseFootOnFloor(36),
+        otherLeg: poseFootOnFloor(-10),
+      },
       props: [{ kind: "panel", fromX: -38, toX: -26 }],
       arrows: ["34,128 54,128"],
     },
@@ -139,8 +145,8 @@ export const SHOULDERS_EXERCISES: readonly Exercise[] = [
         form: "side",
         hip: [11.6, 90.2],
         pelvis: 8,
-        arm: pressWall(72, 132),
-        leg: plantFoot(0),
+        arm: poseHandOnWall(72, 132),
+        leg: poseFootOnFloor(0),
       },
       end: { hip: [28.6, 86], pelvis: 20 },
       props: [{ kind: "wall", x: 72 }],
@@ -162,8 +168,13 @@ export const SHOULDERS_EXERCISES: readonly Exercise[] = [
     frequency: "Once a day",
     caution: "A mild pull is fine; sharp pain is not. Do not arch the back to gain height.",
     illustration: {
-      start: { form: "side", arm: { angles: [0, 5] }, otherArm: pressWall(36, 128) },
-      end: { hip: [3, 90.9], pelvis: 1, leg: plantFoot(0), otherArm: pressWall(36, 185) },
+      start: { form: "side", arm: { angles: [0, 5] }, otherArm: poseHandOnWall(36, 128) },
+      end: {
+        hip: [3, 90.9],
+        pelvis: 1,
+        leg: poseFootOnFloor(0),
+        otherArm: poseHandOnWall(36, 185),
+      },
       props: [{ kind: "wall", x: 36 }],
       arrows: ["45,150 45,184"],
     },
