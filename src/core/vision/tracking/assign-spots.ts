@@ -34,7 +34,8 @@ const BROKEN_SEGMENT_COST = 2;
 /** A spot is ambiguous when a labelling that costs at most this much more gives it another key. */
 const AMBIGUITY_MARGIN = 2;
 
-/** Bounds the search. */
+// These bound the search.
+const MAX_CANDIDATE_COST = LOST_MARKER_COST + 2 * BROKEN_SEGMENT_COST;
 const MAX_CANDIDATE_COUNT = 4;
 
 // Skin slides over bone and limbs leave the image plane, so segment lengths vary a little.
@@ -58,60 +59,81 @@ function getSegmentCost(segment: SegmentState, from: Point, to: Point, problem: 
   );
 }
 
-/**
- * Gives each marker a spot of its own or none, at the least total cost of movement and of changes
- * to the body's segments. The markers are decided together, by branch and bound, so that a hidden
- * one cannot take its neighbour's spot. An ambiguous spot is given to none.
- */
-export function assignSpots(problem: AssignmentProblem): Map<string, Spot> {
-  const { fixedPoints, segments } = problem;
-  const markers = problem.markers.map(({ key, candidates }) => ({
-    key,
-    ownSegments: segments.filter(({ from, to }) => from === key || to === key),
-    options: [
-      ...[...candidates].sort((a, b) => a.cost - b.cost).slice(0, MAX_CANDIDATE_COUNT),
-      { spot: undefined, cost: LOST_MARKER_COST },
-    ],
-  }));
-  /** Holds undefined for a marker that is decided to be lost. */
-  const points = new Map<string, Point | undefined>(fixedPoints);
-  const chosenSpots: (Spot | undefined)[] = [];
-  const solutions: { cost: number; spots: typeof chosenSpots }[] = [];
-  let maxCost = Infinity;
+interface Solution {
+  readonly cost: number;
+  /** In the order of `AssignmentProblem.markers`. Undefined for a lost marker. */
+  readonly spots: readonly (Spot | undefined)[];
+}
 
-  function getDecidedSegmentCost(segment: SegmentState): number {
-    if (!points.has(segment.from) || !points.has(segment.to)) return 0;
-    const from = points.get(segment.from);
-    const to = points.get(segment.to);
-    return from && to ? getSegmentCost(segment, from, to, problem) : BROKEN_SEGMENT_COST;
+/** A branch-and-bound search over the markers, one after another. */
+class AssignmentSearch {
+  private readonly solutions: Solution[] = [];
+  private maxCost = Infinity;
+  private readonly chosenSpots: (Spot | undefined)[] = [];
+  /** Null for a marker that is decided to be lost, and undefined for an undecided one. */
+  private readonly points: Map<string, Point | null | undefined>;
+
+  constructor(private readonly problem: AssignmentProblem) {
+    this.points = new Map(problem.fixedPoints);
   }
 
-  function searchAssignments(costSoFar: number): void {
-    const marker = markers[chosenSpots.length];
+  /** Lists the solutions within `AMBIGUITY_MARGIN` of the best, from the best on. */
+  listSolutions(): Solution[] {
+    this.decideNextMarker(0);
+    return this.solutions.filter(({ cost }) => cost < this.maxCost).sort((a, b) => a.cost - b.cost);
+  }
+
+  private decideNextMarker(costSoFar: number): void {
+    const marker = this.problem.markers[this.chosenSpots.length];
     if (!marker) {
-      solutions.push({ cost: costSoFar, spots: [...chosenSpots] });
-      maxCost = Math.min(maxCost, costSoFar + AMBIGUITY_MARGIN);
+      this.solutions.push({ cost: costSoFar, spots: [...this.chosenSpots] });
+      this.maxCost = Math.min(this.maxCost, costSoFar + AMBIGUITY_MARGIN);
       return;
     }
-    for (const { spot, cost } of marker.options) {
-      if (costSoFar + cost >= maxCost) continue;
-      if (spot && chosenSpots.includes(spot)) continue;
-      points.set(marker.key, spot);
-      const totalCost = marker.ownSegments.reduce(
-        (sum, segment) => sum + getDecidedSegmentCost(segment),
-        costSoFar + cost,
-      );
-      chosenSpots.push(spot);
-      if (totalCost < maxCost) searchAssignments(totalCost);
-      chosenSpots.pop();
+    for (const { spot, cost } of marker.candidates) {
+      if (!this.chosenSpots.includes(spot)) this.trySpot(marker.key, spot, costSoFar + cost);
     }
-    points.delete(marker.key);
+    this.trySpot(marker.key, undefined, costSoFar + LOST_MARKER_COST);
   }
 
-  searchAssignments(0);
-  const [best, ...alternatives] = solutions
-    .filter(({ cost }) => cost < maxCost)
-    .sort((a, b) => a.cost - b.cost);
+  private trySpot(key: string, spot: Spot | undefined, costSoFar: number): void {
+    if (costSoFar >= this.maxCost) return;
+    this.points.set(key, spot ?? null);
+    this.chosenSpots.push(spot);
+    const cost = costSoFar + this.sumSegmentCosts(key);
+    if (cost < this.maxCost) this.decideNextMarker(cost);
+    this.chosenSpots.pop();
+    this.points.set(key, undefined);
+  }
+
+  /** Counts the segments from `key` to the markers that are already decided. */
+  private sumSegmentCosts(key: string): number {
+    let sum = 0;
+    for (const segment of this.problem.segments) {
+      if (segment.from !== key && segment.to !== key) continue;
+      const from = this.points.get(segment.from);
+      const to = this.points.get(segment.to);
+      if (from === undefined || to === undefined) continue;
+      sum += from && to ? getSegmentCost(segment, from, to, this.problem) : BROKEN_SEGMENT_COST;
+    }
+    return sum;
+  }
+}
+
+/**
+ * Gives each marker a spot of its own or none, at the least total cost of movement and of changes
+ * to the body's segments. The markers are decided together, so that a hidden one cannot take its
+ * neighbour's spot. An ambiguous spot is given to none.
+ */
+export function assignSpots(problem: AssignmentProblem): Map<string, Spot> {
+  const markers = problem.markers.map(({ key, candidates }) => ({
+    key,
+    candidates: candidates
+      .filter(({ cost }) => cost < MAX_CANDIDATE_COST)
+      .sort((a, b) => a.cost - b.cost)
+      .slice(0, MAX_CANDIDATE_COUNT),
+  }));
+  const [best, ...alternatives] = new AssignmentSearch({ ...problem, markers }).listSolutions();
   const spotsByKey = new Map<string, Spot>();
   markers.forEach(({ key }, index) => {
     const spot = best?.spots[index];

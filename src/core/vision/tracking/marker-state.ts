@@ -14,6 +14,8 @@ export interface MarkerState {
   readonly mass?: number;
 }
 
+const AT_REST: Point = { x: 0, y: 0 };
+
 /** Velocity says nothing about a marker that has been lost for longer than this. */
 const MAX_EXTRAPOLATION_MS = 250;
 
@@ -60,6 +62,13 @@ export function getMatchCost(marker: MarkerState, spot: Spot, timeMs: number, px
   return (distanceCm / toleranceCm) ** 2 + (spot.faint ? FAINT_SPOT_COST : 0);
 }
 
+function measureVelocity(previous: MarkerState, observed: Point, timeMs: number): Point {
+  const { position } = previous;
+  if (!isRecent(previous, timeMs) || !isSpot(position) || !isSpot(observed)) return AT_REST;
+  const elapsedMs = timeMs - previous.timeMs;
+  return { x: (observed.x - position.x) / elapsedMs, y: (observed.y - position.y) / elapsedMs };
+}
+
 /** Returns the state of the marker `key` after it was placed at `observed`. */
 export function advanceMarker(
   key: string,
@@ -67,10 +76,6 @@ export function advanceMarker(
   observed: Point & { readonly mass?: number },
   timeMs: number,
 ): MarkerState {
-  const getSpeed = (axis: keyof Point) =>
-    previous && isRecent(previous, timeMs) && isSpot(previous.position) && isSpot(observed)
-      ? (observed[axis] - previous.position[axis]) / (timeMs - previous.timeMs)
-      : 0;
   const mass =
     previous?.mass && observed.mass
       ? previous.mass + MASS_SMOOTHING * (observed.mass - previous.mass)
@@ -79,7 +84,7 @@ export function advanceMarker(
     key,
     position: observed,
     timeMs,
-    velocity: { x: getSpeed("x"), y: getSpeed("y") },
+    velocity: previous ? measureVelocity(previous, observed, timeMs) : AT_REST,
     mass,
   };
 }
