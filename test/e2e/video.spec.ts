@@ -1,4 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
+import { buildSession, storeSubject } from "../support/builders";
+import { buildFrames, buildVideo, poseSquat } from "../support/video-scenes";
 import {
   addSubject,
   getButton,
@@ -6,6 +8,7 @@ import {
   launchAndAccept,
   pressButton,
 } from "./support/actions";
+import { seedStorage } from "./support/browser-storage";
 import { downloadFiles, measureMaskCoverage, readPdf } from "./support/downloads";
 import { tapImagePoint } from "./support/editor";
 import { expect, test } from "./support/test";
@@ -176,4 +179,39 @@ test("a recording without markers is analysed, and says what to do next", async 
   await runAnalysis(page);
   await expect(page.getByText("The green markers were not found")).toBeVisible();
   await expect(getButton(page, "Continue")).toBeDisabled();
+});
+
+test("a restored analysis without its video can be read and printed, but not changed", async ({
+  page,
+}) => {
+  const { id } = await seedStorage(page, async (services) => {
+    const session = buildSession("video", { subjectId: (await storeSubject(services)).id });
+    const frames = buildFrames(11, 10, (index) => poseSquat(index / 10));
+    const framesUri = "frames.json";
+    await services.device.files.write(framesUri, JSON.stringify({ frames, truncated: false }));
+    session.videos = [buildVideo({ stepId: session.steps[0].id, status: "complete", framesUri })];
+    return services.storage.sessions.save(session);
+  });
+  await page.goto(`/sessions/${id}?billing=active`);
+  const [pdf] = await downloadFiles(page, () => pressButton(page, "Export PDF"));
+  expect((await readPdf(pdf.bytes)).pageTexts[0]).toContain(
+    "Knee flexion 0.0° 110.0° 110.0° 110°/s 0",
+  );
+
+  await page.getByRole("button", { name: /^Frames and chart/ }).click();
+  await expect(getChart(page)).toBeVisible();
+  await expect(getButton(page, "Correct")).toBeDisabled();
+});
+
+test("the settings can be left unchanged, or used to analyse again", async ({ page }) => {
+  await importVideo(page, readSampleClip("hand-over-hip").path);
+  await runAnalysis(page);
+  await pressButton(page, "Analysis settings");
+  await pressButton(page, "Back");
+  await expect(page.getByText("frame 1 of 40")).toBeVisible();
+
+  await pressButton(page, "Analysis settings");
+  await page.getByRole("radio", { name: "15 fps" }).click();
+  await runAnalysis(page);
+  await expect(page.getByText("frame 1 of 60")).toBeVisible();
 });
