@@ -30,13 +30,20 @@ const VIEW_OPTIONS = viewSchema.options.map((view) => ({
 interface SurveyBuilderProps extends BuilderInput<SurveyContent> {
   /** Absent for a new survey. */
   readonly surveyId?: string;
+  /** The goniometer angles that a new survey starts with. */
+  readonly origin?: SurveyContent;
 }
 
-export function SurveyBuilder({ surveyId, initialContent, takenNames }: SurveyBuilderProps) {
+export function SurveyBuilder({
+  surveyId,
+  origin,
+  initialContent,
+  takenNames,
+}: SurveyBuilderProps) {
   const navigation = useNavigation();
   const { storage } = useServices();
   const form = useForm({
-    defaultValues: toSurveyFormValues(initialContent),
+    defaultValues: toSurveyFormValues(origin ?? initialContent),
     resolver: zodResolver(createSurveyFormSchema(takenNames)),
   });
   const { control } = form;
@@ -54,7 +61,7 @@ export function SurveyBuilder({ surveyId, initialContent, takenNames }: SurveyBu
       recordName="survey"
       form={form}
       actions={surveyId ? getActions(surveyId) : undefined}
-      onSave={(content) => saveSurvey(storage, content, surveyId)}
+      onSave={(content) => saveSurvey(storage, content, surveyId, origin)}
     >
       <FormTextField control={control} name="name" label="Survey name" />
       <Section title="Photo">

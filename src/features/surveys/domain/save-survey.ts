@@ -14,14 +14,14 @@ function hasSamePoints(a: SurveyAngle, b: SurveyAngle): boolean {
 
 /**
  * Charts join values by angle id, so an angle keeps its id only while it measures what it did in
- * `stored`. Also returns each angle's new metric key by its old one.
+ * `previous`. Also returns each angle's new metric key by its old one.
  */
-function assignAngleIds(content: SurveyContent, stored: Survey | undefined) {
-  const comparableAngles = stored?.view === content.view ? stored.angles : [];
+function assignAngleIds(content: SurveyContent, previous: SurveyContent | undefined) {
+  const comparableAngles = previous?.view === content.view ? previous.angles : [];
   const metricKeyMap = new Map<string, string>();
   const angles = content.angles.map((angle) => {
-    const storedAngle = comparableAngles.find(({ id }) => id === angle.id);
-    const id = storedAngle && hasSamePoints(angle, storedAngle) ? angle.id : createId();
+    const previousAngle = comparableAngles.find(({ id }) => id === angle.id);
+    const id = previousAngle && hasSamePoints(angle, previousAngle) ? angle.id : createId();
     metricKeyMap.set(getAngleMetricKey(angle), getAngleMetricKey({ id }));
     return { ...angle, id };
   });
@@ -42,15 +42,27 @@ function replaceSurvey(protocol: Protocol, survey: Survey, metricKeyMap: Map<str
   };
 }
 
-/** Stores a survey and updates the protocols that include it. Sessions keep their snapshots. */
+/** Two surveys must not share an angle id, as they would if one session were kept twice. */
+function omitTakenAngles(origin: SurveyContent, surveys: readonly Survey[]): SurveyContent {
+  const takenIds = surveys.flatMap(({ angles }) => angles.map(({ id }) => id));
+  return { ...origin, angles: origin.angles.filter(({ id }) => !takenIds.includes(id)) };
+}
+
+/**
+ * Stores a survey and updates the protocols that include it. Sessions keep their snapshots.
+ * A new survey continues the charts of the goniometer angles in `origin`.
+ */
 export function saveSurvey(
   { database }: Storage,
   content: SurveyContent,
   surveyId = createId(),
+  origin?: SurveyContent,
 ): Promise<Survey> {
   return database.transact(async (transaction) => {
-    const stored = await transaction.get(SURVEYS, surveyId);
-    const { angles, metricKeyMap } = assignAngleIds(content, stored);
+    const previous = origin
+      ? omitTakenAngles(origin, await transaction.getAll(SURVEYS))
+      : await transaction.get(SURVEYS, surveyId);
+    const { angles, metricKeyMap } = assignAngleIds(content, previous);
     const survey = { ...content, id: surveyId, angles, updatedAt: getTimestamp() };
     transaction.put(SURVEYS, surveyId, survey);
     for (const protocol of await transaction.getAll(PROTOCOLS)) {

@@ -20,9 +20,7 @@ export function SurveyEditScreen({ surveyId, copyOfId, sessionId }: SurveyEditSc
     if (!sessionId) return <SurveyBuilder surveyId={surveyId} {...input} />;
     return (
       <SessionLoader sessionId={sessionId}>
-        {(session) => (
-          <SurveyBuilder {...input} initialContent={createSurveyFromSession(session)} />
-        )}
+        {(session) => <SurveyBuilder {...input} origin={createSurveyFromSession(session)} />}
       </SessionLoader>
     );
   }

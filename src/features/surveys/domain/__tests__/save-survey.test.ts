@@ -42,6 +42,20 @@ test("a copy shares no id with its original", async () => {
   expect(copy.angles[0].id).not.toBe(survey.angles[0].id);
 });
 
+describe("a survey kept from the goniometer", () => {
+  const origin = { name: "Kept", view: "custom", angles: [{ ...ANGLE, id: "measured" }] };
+  const keepAsSurvey = () => saveSurvey(services.storage, origin, undefined, origin);
+
+  test("keeps the angle id, so that its chart starts with the first reading", async () => {
+    expect((await keepAsSurvey()).angles[0].id).toBe("measured");
+  });
+
+  test("gets a new angle id the second time", async () => {
+    await keepAsSurvey();
+    expect((await keepAsSurvey()).angles[0].id).not.toBe("measured");
+  });
+});
+
 test("a protocol's step and rules follow an edited survey", async () => {
   await services.storage.protocols.save({
     id: "protocol",
