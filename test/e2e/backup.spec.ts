@@ -79,3 +79,10 @@ test("a wrong password is refused", async ({ page }) => {
   await checkBackup(page, backupPath, "another password");
   await expect(page.getByRole("alert")).toHaveText("That password is wrong.");
 });
+
+test("a backup with one flipped bit is refused as damaged", async ({ page }) => {
+  const buffer = readFileSync(backupPath);
+  buffer[Math.floor(buffer.length / 2)] ^= 1;
+  await checkBackup(page, { name: "backup.zip", mimeType: "application/zip", buffer }, PASSWORD);
+  await expect(page.getByRole("alert")).toHaveText(/damaged or incomplete/);
+});

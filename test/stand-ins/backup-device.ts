@@ -27,6 +27,7 @@ export function createBackupDevice() {
         Object.entries(readArchive(uri).entries).map(([path, text]) => ({
           path,
           size: text.length,
+          isEncrypted: readArchive(uri).password !== undefined,
         })),
       async extractArchive(uri, directory, password) {
         const archive = readArchive(uri);

@@ -52,8 +52,13 @@ export async function inspectArchive(
       "This archive has paths outside its own folder, so it is not safe to open.",
     );
   }
-  if (!entries.some(({ path }) => path === MANIFEST_ENTRY)) {
-    throw new UserFacingError("This zip file is not an Aplomb backup.");
+  const manifestEntry = entries.find(({ path }) => path === MANIFEST_ENTRY);
+  if (!manifestEntry) throw new UserFacingError("This zip file is not an Aplomb backup.");
+  // The authentication code of the encryption is what detects a damaged entry.
+  if (!manifestEntry.isEncrypted) {
+    throw new UserFacingError(
+      "This zip file has no password. Choose the backup as Aplomb made it.",
+    );
   }
   if (
     entries.some(

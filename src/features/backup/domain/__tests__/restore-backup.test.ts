@@ -154,6 +154,7 @@ test("keeps the journal of 10,000 sessions under Android's 2 MB limit for a reco
 
 test.each([
   ["password is wrong", (archive) => (archive.password = "another")],
+  ["has no password", (archive) => delete archive.password],
   ["not a zip archive", (archive) => delete archive.entries],
   ["not an Aplomb backup", ({ entries }) => delete entries["aplomb-backup.json"]],
   ["newer version", ({ entries }) => (entries["aplomb-backup.json"] = '{"format":2}')],
