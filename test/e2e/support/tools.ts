@@ -17,9 +17,10 @@ export async function openTools(page, populate) {
   await page.goto("/tools?billing=active");
 }
 
-/** From the Tools tab, starts the survey or protocol `name` for the subject of `openTools`. */
+/** From the Tools tab, starts the survey or protocol `name` in manual mode. */
 export async function runTool(page, name) {
   await pressButton(page, `Run ${name}`);
+  await page.getByRole("radio", { name: "Manual" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Test A" }).click();
 }
 
