@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { createVideoPlayer, type VideoPlayer } from "expo-video";
 import { toRect } from "../../drawing/sizes";
 import { createId } from "../../ids";
@@ -33,8 +34,19 @@ function toDecodedFrame({ uri, timeMs }: CachedFrame): DecodedFrame {
   };
 }
 
-async function createVideoFile(player: VideoPlayer, uri: string): Promise<VideoFile> {
-  const { track, durationMs } = await loadVideoTrack(player, uri);
+/** The screen's auto-lock would suspend the app during a long `task`. */
+async function runWithScreenOn<T>(task: () => Promise<T>): Promise<T> {
+  const tag = createId();
+  void activateKeepAwakeAsync(tag);
+  try {
+    return await task();
+  } finally {
+    void deactivateKeepAwake(tag);
+  }
+}
+
+async function createVideoFile(player: VideoPlayer): Promise<VideoFile> {
+  const { track, durationMs } = await loadVideoTrack(player);
   const frameCache = createFrameCache(player);
   async function getFrame(timeMs: number): Promise<CachedFrame> {
     const frame = await frameCache.findFrame(timeMs);
@@ -51,13 +63,15 @@ async function createVideoFile(player: VideoPlayer, uri: string): Promise<VideoF
     sourceSidePx: Math.max(track.size.width, track.size.height),
     frameTimesMs: listNominalFrameTimes(durationMs, track.frameRate || DEFAULT_FRAME_RATE),
     readFrames: (timesMs, visitFrame) =>
-      frameCache.readFrames(timesMs, (frame, index) => visitFrame(toDecodedFrame(frame), index)),
+      runWithScreenOn(() =>
+        frameCache.readFrames(timesMs, (frame, index) => visitFrame(toDecodedFrame(frame), index)),
+      ),
     async extractStill(timeMs) {
       const path = `frames/${createId()}.jpg`;
       await cache.copyFrom((await getFrame(timeMs)).uri, path);
       return cache.getUri(path);
     },
-    encode: (request) => encodeFrames(frameCache, request),
+    encode: (request) => runWithScreenOn(() => encodeFrames(frameCache, request)),
     close() {
       player.release();
       // The cache is emptied at the next launch if this fails.
@@ -68,9 +82,9 @@ async function createVideoFile(player: VideoPlayer, uri: string): Promise<VideoF
 
 export const videoCodec: VideoCodec = {
   async open(uri) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer(uri);
     try {
-      return await createVideoFile(player, uri);
+      return await createVideoFile(player);
     } catch (error) {
       player.release();
       throw error;

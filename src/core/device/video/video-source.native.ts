@@ -7,16 +7,18 @@ import {
 
 const LOAD_TIMEOUT_MS = 20_000;
 
-function loadSource(player: VideoPlayer, uri: string): Promise<SourceLoadEventPayload> {
+function waitForSource(player: VideoPlayer): Promise<SourceLoadEventPayload> {
   let timeoutId: ReturnType<typeof setTimeout>;
   return new Promise<SourceLoadEventPayload>((resolve, reject) => {
     const rejectAsUnreadable = (cause?: unknown) => reject(createUnreadableVideoError(cause));
     timeoutId = setTimeout(rejectAsUnreadable, LOAD_TIMEOUT_MS);
-    player.addListener("sourceLoad", resolve);
+    player.addListener("sourceLoad", (payload) => {
+      // iOS also emits the event for a player that has no item yet.
+      if (payload.videoSource) resolve(payload);
+    });
     player.addListener("statusChange", ({ status, error }) => {
       if (status === "error") rejectAsUnreadable(error);
     });
-    player.replaceAsync(uri).catch(rejectAsUnreadable);
   }).finally(() => {
     clearTimeout(timeoutId);
     player.removeAllListeners("sourceLoad");
@@ -24,9 +26,9 @@ function loadSource(player: VideoPlayer, uri: string): Promise<SourceLoadEventPa
   });
 }
 
-/** Loads `uri` into `player`, and returns its duration and a track that the phone can decode. */
-export async function loadVideoTrack(player: VideoPlayer, uri: string) {
-  const { duration, availableVideoTracks } = await loadSource(player, uri);
+/** Returns the duration and a decodable track. Call it in the task that creates `player`. */
+export async function loadVideoTrack(player: VideoPlayer) {
+  const { duration, availableVideoTracks } = await waitForSource(player);
   const [track] = availableVideoTracks;
   if (!track) throw createNoVideoTrackError();
   if (!track.isSupported) throw createUnsupportedCodecError(track.mimeType?.split("/")[1]);

@@ -1,4 +1,5 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import sharp from "sharp";
 import { videoEncoder } from "../../../../../modules/video-encoder/video-encoder.native";
 import { videoCodec } from "../video-codec.native";
@@ -35,7 +36,16 @@ jest.mock("@shopify/react-native-skia", () => {
       create(Skia.Data.fromBytes(require("node:fs").readFileSync(fontPath))),
   };
 });
-jest.mock("expo-video", () => ({ createVideoPlayer: () => mockPlayer }));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock("expo-video", () => ({
+  createVideoPlayer(uri) {
+    setTimeout(() => mockPlayer.emitLoadEvents({ uri }));
+    return mockPlayer;
+  },
+}));
 jest.mock("expo-image-manipulator", () => {
   const createImage = ({ bytes, width, height }) => ({
     release() {},
@@ -73,9 +83,10 @@ async function openVideo({ tracks = [SIDEWAYS_TRACK], loadError, readableSeconds
     release: jest.fn(),
     addListener: (name, listener) => listeners.set(name, listener),
     removeAllListeners: (name) => listeners.delete(name),
-    async replaceAsync() {
+    emitLoadEvents(videoSource) {
+      listeners.get("sourceLoad")({ videoSource: null, duration: null, availableVideoTracks: [] });
       if (loadError) listeners.get("statusChange")({ status: "error", error: loadError });
-      else listeners.get("sourceLoad")({ duration: 1, availableVideoTracks: tracks });
+      else listeners.get("sourceLoad")({ videoSource, duration: 1, availableVideoTracks: tracks });
     },
     generateThumbnailsAsync: jest.fn(async (times) => {
       if (times.some((time) => time >= readableSeconds))
@@ -209,4 +220,10 @@ test("no frame stays on the disk once the video is closed", async () => {
   file.close();
   await new Promise((resolve) => setTimeout(resolve));
   expect([...mockDisk.keys()]).toEqual([]);
+});
+
+test("the screen may lock again after a failed read", async () => {
+  const file = await openVideo();
+  await expect(file.readFrames([0], () => Promise.reject(new Error("failed")))).rejects.toThrow();
+  expect(deactivateKeepAwake).toHaveBeenLastCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
 });
