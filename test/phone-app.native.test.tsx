@@ -92,7 +92,8 @@ describe("the camera", () => {
     await act(async () =>
       Accelerometer.addListener.mock.lastCall[0]({ x: 0.0349, y: -0.9994, z: 0 }),
     );
-    await pressButtons("Take photo");
+    // An async act would batch the whole intake, and the capture screen's effects would not run.
+    fireEvent.press(screen.getByRole("button", { name: "Take photo" }));
     await findHeading("Left eye");
 
     const [summary] = await storage.sessions.listSummaries(subject.id);

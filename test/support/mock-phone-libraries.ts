@@ -38,6 +38,8 @@ jest.mock("expo-image-manipulator", () => {
   function manipulate(uri) {
     let size = { width: 1512, height: 2016 };
     async function saveAsync() {
+      // A native call settles in a later task, so React renders in the meantime.
+      await new Promise((resolve) => setTimeout(resolve, 10));
       await fs.copyFile(uri.replace("file://", ""), "/caches/manipulated.jpg");
       return { ...size, uri: "file:///caches/manipulated.jpg" };
     }
@@ -49,6 +51,7 @@ jest.mock("expo-image-manipulator", () => {
   }
   return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg", PNG: "png" } };
 });
+jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("@shopify/react-native-skia", () => ({}));
 jest.mock("expo-video", () => ({}));
 jest.mock("react-native-fast-tflite", () => ({}));
