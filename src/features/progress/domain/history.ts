@@ -1,5 +1,5 @@
 import { getFlagSeverity } from "../../../core/measure/flags";
-import { VIEW_LABELS } from "../../../core/measure/format";
+import { SIDE_LABELS, VIEW_LABELS } from "../../../core/measure/format";
 import type { Measure } from "../../../core/measure/types";
 import { toSearchKey } from "../../../core/text/strings";
 import { type Change, computeChange } from "./changes";
@@ -7,8 +7,6 @@ import type { MeasuredSession, Measurement } from "./measurements";
 
 /** Their measurement error is larger than any change that training is likely to bring. */
 const NOISY_MEASURE_KEYS = ["kyphosis", "lordosis", "rearfoot"];
-
-const SIDE_LABELS = { left: "Left", right: "Right" };
 
 /** Measurements from oldest to newest. */
 interface MeasurementGroup {

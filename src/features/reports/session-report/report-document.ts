@@ -61,14 +61,15 @@ function listExplanationBlocks(views: readonly ReportView[]): Block[] {
   const measures = views.flatMap((view) => view.measures.map(({ result }) => result.measure));
   const descriptions = [...new Set(measures.map(({ description }) => description))];
   if (descriptions.length === 0) return [];
-  const explanations = descriptions.map((description) => {
+  const explanations = descriptions.map((description, index) => {
     const names = measures
       .filter((measure) => measure.description === description)
       .map(({ name }) => name);
-    return stackBlocks([
+    const block = stackBlocks([
       createTextBlock([...new Set(names)].join(", "), { style: "strong", spaceBefore: 5 }),
       createTextBlock(description),
     ]);
+    return { ...block, keepWithNext: index === 0 && descriptions.length > 1 };
   });
   return [createHeadingBlock("What the measures mean"), ...explanations];
 }

@@ -1,5 +1,5 @@
 import { getFlagSeverity } from "../../../core/measure/flags";
-import { describeDirection } from "../../../core/measure/format";
+import { describeDirection, SIDE_LABELS } from "../../../core/measure/format";
 import type { Finding } from "../../../core/measure/types";
 import { formatCount } from "../../../core/text/numbers";
 import type { ReportMeasure, ResultStatus } from "./report-measure";
@@ -24,8 +24,6 @@ export interface ReportSummary {
 }
 
 type LocatedMeasure = ReportMeasure & Pick<ReportView, "slot">;
-
-const SIDE_LABELS = { left: "Left", right: "Right" };
 
 const ESTIMATE_NOTE =
   "Values that read “estimated” rest on points that were placed automatically and have not been checked.";
