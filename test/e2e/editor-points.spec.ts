@@ -136,7 +136,7 @@ test("swapped left and right points are swapped back in one tap", async ({ page 
   await openEditor(page, UNMARKED);
   await placeLandmarks(page, { eye_L: FRONT.eye_R, eye_R: FRONT.eye_L }, "touch");
   await expect(page.getByRole("alert")).toHaveText("Left and right look swapped: Eye");
-  await pressButton(page, "Swap points");
+  await pressButton(page, "Swap left and right");
   await expectPointAt(page, "Left eye", FRONT.eye_L);
   await expect(page.getByRole("alert")).toBeHidden();
 });

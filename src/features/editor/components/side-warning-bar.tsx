@@ -45,7 +45,12 @@ export function SideWarningBar({ editor, warnings }: SideWarningBarProps) {
           onPress={() => editPhoto((draft) => switchCameraEnd(draft, slot))}
         />
       ) : (
-        <BarButton label="Flip photo" disabled={isRunning || !photo.uri} onPress={flipPhoto} />
+        <BarButton
+          label="Flip"
+          accessibleName="Flip photo"
+          disabled={isRunning || !photo.uri}
+          onPress={flipPhoto}
+        />
       )}
       {correctSlot && (
         <BarButton
@@ -59,7 +64,8 @@ export function SideWarningBar({ editor, warnings }: SideWarningBarProps) {
       {!isFacingReversed && (
         <BarButton
           variant="primary"
-          label="Swap points"
+          label="Swap"
+          accessibleName="Swap left and right"
           onPress={() => editPhoto((draft) => swapSides(draft, warnings))}
         />
       )}

@@ -7,7 +7,11 @@ import {
   toSideKey,
 } from "../../../core/measure/landmarks";
 import { isAngleMetricKey } from "../../../core/measure/measures/survey-angles";
-import { listSidedBaseKeys, listSwappedPairs } from "../../../core/measure/side-warnings";
+import {
+  FACING_WARNING,
+  listSidedBaseKeys,
+  listSwappedPairs,
+} from "../../../core/measure/side-warnings";
 import { listSlotLandmarks } from "../../../core/measure/slots";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
@@ -20,6 +24,7 @@ const LOWER_LEG_BASE_KEYS = ["knee", "calf", "achilles", "ankle", "heel", "toe"]
  */
 export function canDismissSideWarnings(slot: PhotoSlot, warnings: readonly string[]): boolean {
   const isSurvey = !slot.phase && slot.measures.every(({ key }) => isAngleMetricKey(key));
+  if (warnings.includes(FACING_WARNING)) return isSurvey;
   const areLegsCrossed = warnings.every((warning) => LOWER_LEG_BASE_KEYS.includes(warning));
   return areLegsCrossed || slot.phase === "end" || isSurvey;
 }

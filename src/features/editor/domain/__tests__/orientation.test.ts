@@ -60,6 +60,7 @@ describe("dismissing a warning", () => {
   const angle = { id: "a", label: "Hip", p1: "acromion", vertex: "trochanter", p2: "knee" };
   const survey = { testType: "survey", survey: { view: "right", angles: [angle] } };
   const neckMotion = { testType: "range_of_motion", motionKeys: ["neck_sagittal"] };
+  const kneeMotion = { testType: "range_of_motion", motionKeys: ["knee_sagittal"] };
   const fourViews = { testType: "view_analysis" };
 
   test.each([
@@ -67,6 +68,7 @@ describe("dismissing a warning", () => {
     ["swapped shoulders", false, fourViews, "front", ["acromion", "ankle"]],
     ["a standing view that faces the other way", false, fourViews, "right", ["facing"]],
     ["the start of a movement", false, neckMotion, "neck_sagittal-neutral", ["facing"]],
+    ["a knee that bends forward", false, kneeMotion, "knee_flexion-right", ["facing"]],
     ["a survey", true, survey, "right", ["facing"]],
   ])("about %s is allowed: %s", (_, expected, step, slotId, warnings) => {
     expect(canDismissSideWarnings(findSlot([step], slotId), warnings)).toBe(expected);
