@@ -16,12 +16,9 @@ export interface Measurement extends Pick<
   readonly session: MeasuredSession;
 }
 
-/**
- * Equal for values of the same measure, view and side. It includes the geometry, because a survey
- * angle keeps its key when the user gives it other landmarks.
- */
+/** Equal for values of the same measure, view, side and reference line. */
 export function getSeriesKey({ key, side, overlay }: Measure, view: PhotoView): string {
-  return [key, view, side, overlay.reference, ...overlay.path].join("|");
+  return [key, view, side, overlay.reference].join("|");
 }
 
 /** Lists the stored metrics of `session` that belong to a measure. Ruler lengths do not. */

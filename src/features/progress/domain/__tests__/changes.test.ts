@@ -9,7 +9,10 @@ import {
   PELVIC_TILT,
 } from "../../../../core/measure/measures/sagittal";
 import { MOTIONS } from "../../../../core/measure/measures/motions";
-import { defineSurveyMeasure } from "../../../../core/measure/measures/survey-angles";
+import {
+  defineSurveyMeasure,
+  PLUMB_REFERENCE,
+} from "../../../../core/measure/measures/survey-angles";
 import { listSlots } from "../../../../core/measure/slots";
 import { stepTypeSchema } from "../../../../core/model/step";
 import {
@@ -121,10 +124,10 @@ describe("listChanges", () => {
     expect(listChanges(before, [buildMeasurement(CRANIOVERTEBRAL, 50)])).toEqual([]);
   });
 
-  test("does not pair a survey angle whose landmarks were edited", () => {
-    const [before, after] = [SURVEY_ANGLE, { ...SURVEY_ANGLE, p2: "malleolus" }].map((angle) => [
-      buildMeasurement(defineSurveyMeasure(angle), 170),
-    ]);
+  test("does not pair survey angles with different reference lines", () => {
+    const [before, after] = [SURVEY_ANGLE, { ...SURVEY_ANGLE, p2: PLUMB_REFERENCE }].map(
+      (angle) => [buildMeasurement(defineSurveyMeasure(angle), 170)],
+    );
     expect(listChanges(before, after)).toEqual([]);
   });
 });
