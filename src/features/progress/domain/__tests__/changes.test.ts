@@ -9,12 +9,10 @@ import {
   PELVIC_TILT,
 } from "../../../../core/measure/measures/sagittal";
 import { MOTIONS } from "../../../../core/measure/measures/motions";
-import {
-  defineSurveyMeasure,
-  PLUMB_REFERENCE,
-} from "../../../../core/measure/measures/survey-angles";
+import { defineSurveyMeasure } from "../../../../core/measure/measures/survey-angles";
 import { listSlots } from "../../../../core/measure/slots";
 import { stepTypeSchema } from "../../../../core/model/step";
+import { PLUMB_REFERENCE } from "../../../../core/model/survey";
 import {
   describeBaseline,
   formatDifference,
