@@ -39,7 +39,7 @@ function listMultiples(step: number, min: number, max: number): number[] {
 }
 
 /** Keeps the ends of a line and the extremes of each strip, so that no peak is lost. */
-export function decimateLine(points: readonly Point[], stripWidth: number): Point[] {
+function decimateLine(points: readonly Point[], stripWidth: number): Point[] {
   const extremesByStrip = new Map<number, [top: Point, bottom: Point]>();
   for (const point of points) {
     const stripIndex = Math.floor(point.x / stripWidth);

@@ -2,7 +2,7 @@ import { clamp } from "../../../core/measure/geometry";
 import type { VideoAnalysis } from "../../../core/model/video-analysis";
 
 export const MAX_CLIP_MS = 60_000;
-export const MIN_CLIP_MS = 500;
+const MIN_CLIP_MS = 500;
 export const SAMPLING_RATES = [5, 10, 15, 30];
 export const DEFAULT_SAMPLING_RATE = 10;
 
