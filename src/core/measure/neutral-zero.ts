@@ -29,6 +29,8 @@ export interface NeutralZeroRow {
 export function formatNeutralZero(negativeDeg?: number, positiveDeg?: number): string {
   const negative = negativeDeg === undefined ? NOT_MEASURED : roundTo(negativeDeg, 0);
   const positive = positiveDeg === undefined ? NOT_MEASURED : roundTo(positiveDeg, 0);
+  // Two shortfalls contradict each other: the photos of the two directions were exchanged.
+  if (Number(negative) < 0 && Number(positive) < 0) return formatNeutralZero();
   if (negative !== NOT_MEASURED && negative < 0) return `0–${-negative}–${positive}`;
   if (positive !== NOT_MEASURED && positive < 0) return `${negative}–${-positive}–0`;
   return `${negative}–0–${positive}`;

@@ -128,6 +128,7 @@ test.each([
   [40, -5, "40–5–0"],
   [-0.3, 129.6, "0–0–130"],
   [undefined, 130, "?–0–130"],
+  [-25, -18, "?–0–?"],
 ])("formats extension %s and flexion %s as %s", (extensionDeg, flexionDeg, expectedText) => {
   expect(formatNeutralZero(extensionDeg, flexionDeg)).toBe(expectedText);
 });

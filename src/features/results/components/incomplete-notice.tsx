@@ -1,17 +1,26 @@
 import { Button } from "../../../components/button";
 import { Notice } from "../../../components/notice";
+import type { Session } from "../../../core/model/session";
 import { useSessionFlow } from "../../sessions/hooks/use-session-flow";
 import type { ReportView } from "../domain/report-view";
 
 interface IncompleteNoticeProps {
-  readonly sessionId: string;
+  readonly session: Session;
   readonly views: readonly ReportView[];
 }
 
 /** Says why a session cannot be saved yet. */
-export function IncompleteNotice({ sessionId, views }: IncompleteNoticeProps) {
+export function IncompleteNotice({ session, views }: IncompleteNoticeProps) {
   const { openTask } = useSessionFlow();
   const incompleteViews = views.filter((view) => view.problemText);
+  const [video] = session.videos;
+  if (incompleteViews.length === 0 && video) {
+    return (
+      <Notice kind="warning" message="Finish the video analysis before you save.">
+        <Button compact label="Open the video" onPress={() => openTask(session.id, video.stepId)} />
+      </Notice>
+    );
+  }
   if (incompleteViews.length === 0) {
     return (
       <Notice
@@ -26,7 +35,7 @@ export function IncompleteNotice({ sessionId, views }: IncompleteNoticeProps) {
         compact
         label="Open photo"
         accessibleName={`Open photo: ${slot.title}`}
-        onPress={() => openTask(sessionId, slot.id)}
+        onPress={() => openTask(session.id, slot.id)}
       />
     </Notice>
   ));

@@ -46,7 +46,7 @@ function Results({ session, subject }: { readonly session: Session; readonly sub
 
   const overview = (
     <>
-      {!canComplete && <IncompleteNotice sessionId={session.id} views={views} />}
+      {!canComplete && <IncompleteNotice session={session} views={views} />}
       {summary && <SummaryCard summary={summary} />}
       {motionRows.length > 0 && <MotionTable rows={motionRows} />}
     </>
