@@ -1,4 +1,4 @@
-import { createCanvasContext } from "../../src/core/device/pictures/pictures.web";
+import { createCanvasContext } from "../../src/core/device/pictures/canvas.web";
 import type { TemporaryPicture } from "../../src/core/device/pictures/types";
 import { clamp } from "../../src/core/measure/geometry";
 import type { Point } from "../../src/core/model/primitives";

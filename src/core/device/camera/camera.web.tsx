@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
-import { createCanvasContext } from "../pictures/pictures.web";
+import { createCanvasContext } from "../pictures/canvas.web";
 import type { Camera, ViewfinderProps } from "./types";
 
 const IDEAL_SIZES = {

@@ -12,7 +12,7 @@ import { drawShapes } from "../../drawing/canvas-shapes.web";
 import type { Size } from "../../model/primitives";
 import { UserFacingError } from "../../text/user-facing-error";
 import { files } from "../files/files.web";
-import { createCanvasContext } from "../pictures/pictures.web";
+import { createCanvasContext } from "../pictures/canvas.web";
 import { listFrameDurations } from "./frames";
 import { readSamples } from "./samples.web";
 import type { EncodeRequest } from "./types";

@@ -1,7 +1,7 @@
 import type { VideoSample, VideoSampleSink } from "mediabunny";
 import { rotatePoint, roundTo } from "../../measure/geometry";
 import type { Point, Size } from "../../model/primitives";
-import { createCanvasContext, createPixelSource } from "../pictures/pictures.web";
+import { createCanvasContext, createPixelSource } from "../pictures/canvas.web";
 import { toSeekSeconds } from "./frames";
 import type { DecodedFrame, RawPixels } from "./types";
 

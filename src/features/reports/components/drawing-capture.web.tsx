@@ -1,7 +1,8 @@
 import { useEffect, useRef } from "react";
 import { fetchBase64 } from "../../../core/device/files/fetch-base64.web";
+import { createCanvasContext } from "../../../core/device/pictures/canvas.web";
+import { encodePicture } from "../../../core/device/pictures/encode-picture.web";
 import { EXPORT_JPEG_QUALITY } from "../../../core/device/pictures/encoding";
-import { createCanvasContext } from "../../../core/device/pictures/pictures.web";
 import { DrawingSvg } from "../../../core/drawing/drawing-svg";
 import { readFontFiles, renderFontStyle } from "../../../core/drawing/font-files";
 import type { Size } from "../../../core/model/primitives";
@@ -22,8 +23,9 @@ async function captureJpeg(svg: SVGElement, size: Size): Promise<Uint8Array> {
   const height = Math.round((JPEG_WIDTH_PX * size.height) / size.width);
   const context = createCanvasContext({ width: JPEG_WIDTH_PX, height });
   context.drawImage(image, 0, 0, JPEG_WIDTH_PX, height);
-  const blob = await context.canvas.convertToBlob({
-    type: "image/jpeg",
+  const { blob } = await encodePicture({
+    source: context.canvas.transferToImageBitmap(),
+    maxSidePx: Infinity,
     quality: EXPORT_JPEG_QUALITY,
   });
   return new Uint8Array(await blob.arrayBuffer());

@@ -1,4 +1,5 @@
 import moment from "moment";
+import { mapPictures } from "../../../core/device/pictures/map-pictures";
 import type { Session } from "../../../core/model/session";
 import type { Subject } from "../../../core/model/subject";
 import { createReport } from "../../results/domain/report";
@@ -16,21 +17,16 @@ export function createFileTitle(session: Session, subject: Subject, contentName:
 }
 
 /** Builds the content of one JPEG for each photo of `session`. */
-export async function buildViewDocuments(
+export function buildViewDocuments(
   context: ExportContext,
   session: Session,
   subject: Subject,
 ): Promise<ExportDocument[]> {
   const report = createReport(session, context.units);
-  const documents: ExportDocument[] = [];
-  // One photo at a time, because a decoded photo takes up to 50 MB.
-  for (const view of report.views.filter(hasPhoto)) {
-    documents.push({
-      fileTitle: createFileTitle(session, subject, view.slot.title),
-      title: subject.name,
-      subtitle: report.caption,
-      blocks: await listViewBlocks(context, session.id, view),
-    });
-  }
-  return documents;
+  return mapPictures(report.views.filter(hasPhoto), async (view) => ({
+    fileTitle: createFileTitle(session, subject, view.slot.title),
+    title: subject.name,
+    subtitle: report.caption,
+    blocks: await listViewBlocks(context, session.id, view),
+  }));
 }
