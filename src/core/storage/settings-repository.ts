@@ -5,7 +5,11 @@ import { SETTINGS, SINGLETON_ID } from "./tables";
 import type { Transaction } from "./transaction";
 
 export async function readSettings(reader: RecordReader): Promise<Settings> {
-  return (await reader.get(SETTINGS, SINGLETON_ID)) ?? DEFAULT_SETTINGS;
+  const settings = await reader.get(SETTINGS, SINGLETON_ID);
+  // Unreadable settings may have had the app lock on, so it stays on.
+  return (
+    settings ?? { ...DEFAULT_SETTINGS, appLockEnabled: await reader.has(SETTINGS, SINGLETON_ID) }
+  );
 }
 
 export async function writeSettings(transaction: Transaction, changes: Partial<Settings>) {

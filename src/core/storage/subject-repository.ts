@@ -5,6 +5,7 @@ import { UserFacingError } from "../text/user-facing-error";
 import type { Database } from "./database";
 import { getSubjectDirectory } from "./file-paths";
 import { readSubjectIndex, readTimeline, writeIndexEntry } from "./indexes";
+import type { RecordReader } from "./record-reader";
 import { summarizeSubject } from "./summaries";
 import { SESSIONS, SUBJECTS, TIMELINES } from "./tables";
 import type { Transaction } from "./transaction";
@@ -15,8 +16,31 @@ export type SubjectDetails = Pick<
 >;
 type SubjectChanges = Partial<Omit<Subject, "id" | "createdAt" | "updatedAt">>;
 
+/**
+ * An unreadable subject is rebuilt from its index entry, so that its sessions stay reachable.
+ * The result is dated so that any version in a backup is newer.
+ */
+async function readSubject(reader: RecordReader, subjectId: string): Promise<Subject | undefined> {
+  const subject = await reader.get(SUBJECTS, subjectId);
+  if (subject) return subject;
+  const summary = (await readSubjectIndex(reader)).find(({ id }) => id === subjectId);
+  if (!summary) return undefined;
+  const { id, name, archived, createdAt } = summary;
+  const updatedAt = new Date(0).toISOString();
+  return {
+    id,
+    name,
+    archived,
+    createdAt,
+    updatedAt,
+    sex: "other",
+    notes: "",
+    routineExerciseIds: [],
+  };
+}
+
 export async function requireSubject(transaction: Transaction, subjectId: string) {
-  const subject = await transaction.get(SUBJECTS, subjectId);
+  const subject = await readSubject(transaction, subjectId);
   if (!subject) throw new UserFacingError("This person has been deleted.");
   return subject;
 }
@@ -32,7 +56,7 @@ export function createSubjectRepository(database: Database) {
   return {
     list: () => readSubjectIndex(database),
 
-    get: (subjectId: string) => database.get(SUBJECTS, subjectId),
+    get: (subjectId: string) => readSubject(database, subjectId),
 
     create: (details: SubjectDetails) =>
       database.transact((transaction) => {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "../../storage/batches";
 /** Each task holds a decoded photo of up to 64 MB. */
 const MAX_CONCURRENT_TASKS = 4;
 
@@ -7,8 +8,7 @@ export async function mapPictures<Item, Result>(
   runTask: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let index = 0; index < items.length; index += MAX_CONCURRENT_TASKS) {
-    const batch = items.slice(index, index + MAX_CONCURRENT_TASKS);
+  for (const batch of splitIntoBatches(items, MAX_CONCURRENT_TASKS)) {
     results.push(...(await Promise.all(batch.map(runTask))));
   }
   return results;

@@ -75,6 +75,19 @@ describe("an unreadable record", () => {
     ]);
   });
 
+  test("of a subject leaves their sessions reachable", async () => {
+    corruptRecord(`subject/${subject.id}`);
+    expect((await storage.subjects.get(subject.id)).name).toBe("Test A");
+    await expect(storage.sessions.save(session, session)).resolves.toMatchObject({
+      id: session.id,
+    });
+  });
+
+  test("of the settings leaves the app locked", async () => {
+    device.keyValueStore.entries.set("settings/main", "{");
+    expect((await storage.settings.get()).appLockEnabled).toBe(true);
+  });
+
   test("is reported", async () => {
     corruptRecord(`session/${session.id}`);
     await storage.sessions.get(session.id);

@@ -4,7 +4,6 @@ import type { Photo } from "../../../core/model/photo";
 import type { Session } from "../../../core/model/session";
 import type { VideoAnalysis } from "../../../core/model/video-analysis";
 import type { Storage } from "../../../core/storage/storage";
-import { SUBJECTS } from "../../../core/storage/tables";
 import { formatDate } from "../../../core/text/dates";
 import type { SubjectRecords } from "./backup-format";
 
@@ -17,7 +16,9 @@ interface Omission {
 
 export async function readCaseload(storage: Storage): Promise<SubjectRecords[]> {
   const caseload: SubjectRecords[] = [];
-  for (const subject of await storage.database.getAll(SUBJECTS)) {
+  for (const summary of await storage.subjects.list()) {
+    const subject = await storage.subjects.get(summary.id);
+    if (!subject) continue;
     const sessionIds = (await storage.sessions.listSummaries(subject.id)).map(({ id }) => id);
     caseload.push({ subject, sessions: await storage.sessions.getMany(sessionIds) });
   }

@@ -1,4 +1,5 @@
 import moment from "moment";
+import { mapPictures } from "../../../core/device/pictures/map-pictures";
 import { renderMaskedPicture } from "../../../core/device/pictures/masked-picture";
 import { createExportPath } from "../../../core/device/share/export-path";
 import type { ExportFile } from "../../../core/device/share/types";
@@ -54,8 +55,9 @@ class BackupStaging {
   /** Adds the files of `storedSession` and returns the record that describes them. */
   async addSession(subject: Subject, storedSession: Session): Promise<Session> {
     const session = toArchivableSession(storedSession);
-    const photos: Photo[] = [];
-    for (const photo of session.photos) photos.push(await this.addPhoto(subject, session, photo));
+    const photos = await mapPictures(session.photos, (photo) =>
+      this.addPhoto(subject, session, photo),
+    );
     const videos: VideoAnalysis[] = [];
     for (const video of session.videos) {
       const framesUri = await this.addStoredFile(video.framesUri);
