@@ -1,6 +1,5 @@
 import type { Device } from "../device/types";
 import { createId } from "../ids";
-import { MAX_QUERY_KEY_COUNT, splitIntoBatches } from "./batches";
 import { createJournal, type Journal, JOURNAL_KEY, readJournal } from "./journal";
 import { encodeRecord } from "./record-codec";
 import { RecordReader } from "./record-reader";
@@ -74,9 +73,7 @@ export class Database extends RecordReader {
       if (isCacheObsolete) await this.device.cache.clear();
       remainingWork = { ...journal, isCacheObsolete: false };
       for (const path of obsoletePaths) await this.device.files.remove(path);
-      for (const batch of splitIntoBatches(obsoleteKeys, MAX_QUERY_KEY_COUNT)) {
-        await this.store.removeMany(batch);
-      }
+      await this.store.removeMany(obsoleteKeys);
       remainingWork = createJournal(reservedPaths);
     } catch {
       // The records are already committed, and the stored journal makes the next purge retry.

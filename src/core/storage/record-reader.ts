@@ -1,5 +1,4 @@
 import type { KeyValueStore } from "../device/types";
-import { MAX_QUERY_KEY_COUNT, splitIntoBatches } from "./batches";
 import { decodeRecord } from "./record-codec";
 import { getRecordKey, QUARANTINE_FLAG_KEY, QUARANTINE_PREFIX, type Table } from "./tables";
 
@@ -9,12 +8,8 @@ export abstract class RecordReader {
 
   protected abstract writeQuarantine(entries: Record<string, string>): Promise<void>;
 
-  protected async readTexts(keys: string[]): Promise<Record<string, string | null>> {
-    const texts = {};
-    for (const batch of splitIntoBatches(keys, MAX_QUERY_KEY_COUNT)) {
-      Object.assign(texts, await this.store.getMany(batch));
-    }
-    return texts;
+  protected readTexts(keys: string[]): Promise<Record<string, string | null>> {
+    return this.store.getMany(keys);
   }
 
   /** True for a stored record, whether or not it is readable. */

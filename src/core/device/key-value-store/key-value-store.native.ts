@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "../../batches";
 import { createLocks } from "../locks/locks.native";
 import type { KeyValueStore } from "../types";
 
@@ -8,16 +9,10 @@ const MAX_KEYS_PER_CALL = 999;
 const STAGING_STATUS_KEY = "staging-status";
 const STAGED_PREFIX = "staged/";
 
-function splitIntoBatches<T>(items: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / MAX_KEYS_PER_CALL) }, (_, index) =>
-    items.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
-}
-
 /** The last write commits all of `entries`. */
 async function stageEntries(store: KeyValueStore, entries: Record<string, string>): Promise<void> {
   await store.setMany({ [STAGING_STATUS_KEY]: "writing" });
-  for (const batch of splitIntoBatches(Object.entries(entries))) {
+  for (const batch of splitIntoBatches(Object.entries(entries), MAX_KEYS_PER_CALL)) {
     await store.setMany(
       Object.fromEntries(batch.map(([key, text]) => [STAGED_PREFIX + key, text])),
     );
@@ -36,7 +31,7 @@ async function settleStagedEntries(store: KeyValueStore): Promise<void> {
   const status = (await store.getMany([STAGING_STATUS_KEY]))[STAGING_STATUS_KEY];
   if (!status) return;
   const stagedKeys = (await store.getAllKeys()).filter((key) => key.startsWith(STAGED_PREFIX));
-  for (const batch of splitIntoBatches(stagedKeys)) {
+  for (const batch of splitIntoBatches(stagedKeys, MAX_KEYS_PER_CALL)) {
     if (status === "committed") await copyStagedEntries(store, batch);
     await store.removeMany(batch);
   }
@@ -61,8 +56,9 @@ export function createBatchingStore(store: KeyValueStore): KeyValueStore {
     getMany: (keys) =>
       runSettled(async () => {
         const texts: Record<string, string | null> = {};
-        for (const batch of splitIntoBatches(keys))
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
           Object.assign(texts, await store.getMany(batch));
+        }
         return texts;
       }),
     setMany: (entries) =>
@@ -73,7 +69,8 @@ export function createBatchingStore(store: KeyValueStore): KeyValueStore {
       }),
     removeMany: (keys) =>
       runSettled(async () => {
-        for (const batch of splitIntoBatches(keys)) await store.removeMany(batch);
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL))
+          await store.removeMany(batch);
       }),
   };
 }

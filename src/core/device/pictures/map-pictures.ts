@@ -1,4 +1,5 @@
-import { splitIntoBatches } from "../../storage/batches";
+import { splitIntoBatches } from "../../batches";
+
 /** Each task holds a decoded photo of up to 64 MB. */
 const MAX_CONCURRENT_TASKS = 4;
 

@@ -45,9 +45,9 @@ function drawRegion(
   canvas.save();
   canvas.scale(size.width / region.w, size.height / region.h);
   canvas.translate(-region.x, -region.y);
-  if (sampling === "smooth")
+  if (sampling === "smooth") {
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
-  else canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
+  } else canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
   canvas.restore();
 }
 

@@ -30,8 +30,9 @@ function injectFault(device, faultIndex, isFatal) {
     for (const methodName of methodNames) {
       faultyDevice[storeName][methodName] = async (...args) => {
         const writeIndex = faultyDevice.writeCount++;
-        if (writeIndex < faultIndex || (writeIndex > faultIndex && !isFatal))
+        if (writeIndex < faultIndex || (writeIndex > faultIndex && !isFatal)) {
           return store[methodName](...args);
+        }
         const targetPath = { write: args[0], moveFrom: args[1] }[methodName];
         if (targetPath && writeIndex === faultIndex) await store.write(targetPath, "partial");
         throw new Error(`Injected fault in ${storeName}.${methodName}`);

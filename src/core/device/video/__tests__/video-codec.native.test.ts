@@ -89,8 +89,9 @@ async function openVideo({ tracks = [SIDEWAYS_TRACK], loadError, readableSeconds
       else listeners.get("sourceLoad")({ videoSource, duration: 1, availableVideoTracks: tracks });
     },
     generateThumbnailsAsync: jest.fn(async (times) => {
-      if (times.some((time) => time >= readableSeconds))
+      if (times.some((time) => time >= readableSeconds)) {
         throw new Error("Failed to generate thumbnail");
+      }
       mockPlayer.liveThumbnailCount += times.length;
       const release = () => mockPlayer.liveThumbnailCount--;
       return times.map((time) => ({
