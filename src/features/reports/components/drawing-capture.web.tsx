@@ -12,12 +12,17 @@ import {
   JPEG_WIDTH_PX,
 } from "../domain/capture-request";
 
+/** About 1 MB of base64, encoded on first use. */
+let fontStyleBlob: Blob | undefined;
+
 // The library's `toDataURL` would lose the fonts: an SVG image cannot use those of the page.
 async function captureJpeg(svg: SVGElement, size: Size): Promise<Uint8Array> {
-  const fontStyle = renderFontStyle(await readFontFiles(fetchBase64));
-  const markup = new XMLSerializer().serializeToString(svg).replace(">", `>${fontStyle}`);
+  fontStyleBlob ??= new Blob([renderFontStyle(await readFontFiles(fetchBase64))]);
+  const markup = new XMLSerializer().serializeToString(svg);
+  const contentIndex = markup.indexOf(">") + 1;
+  const parts = [markup.slice(0, contentIndex), fontStyleBlob, markup.slice(contentIndex)];
   const image = new Image();
-  image.src = URL.createObjectURL(new Blob([markup], { type: "image/svg+xml" }));
+  image.src = URL.createObjectURL(new Blob(parts, { type: "image/svg+xml" }));
   await image.decode().finally(() => URL.revokeObjectURL(image.src));
 
   const height = Math.round((JPEG_WIDTH_PX * size.height) / size.width);
