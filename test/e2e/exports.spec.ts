@@ -31,8 +31,9 @@ async function locateFace(jpegBytes) {
   for (let y = 0; y < info.height; y += 4) {
     for (let x = Math.round(info.width * 0.2); x < info.width * 0.33; x += 4) {
       const [red, green, blue] = data.subarray((y * info.width + x) * 3);
-      if (red > green + 20 && green > blue + 10)
+      if (red > green + 20 && green > blue + 10) {
         skinPoints.push({ x: x / info.width, y: y / info.height });
+      }
     }
   }
   const body = getBounds(skinPoints);

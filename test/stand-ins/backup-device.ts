@@ -32,8 +32,9 @@ export function createBackupDevice() {
       async extractArchive(uri, directory, password) {
         const archive = readArchive(uri);
         if (archive.password !== password) throw new WrongPasswordError();
-        for (const [path, text] of Object.entries(archive.entries))
+        for (const [path, text] of Object.entries(archive.entries)) {
           await cache.write(`${directory}/${path}`, text);
+        }
       },
       getFreeBytes: async () => 1e6,
     },

@@ -17,8 +17,9 @@ function assertExists(path) {
 export const exists = async (path) => listPaths().includes(path);
 
 export async function mkdir(path) {
-  for (let directory = path; directory !== "/"; directory = dirname(directory))
+  for (let directory = path; directory !== "/"; directory = dirname(directory)) {
     directories.add(directory);
+  }
 }
 
 export async function readDir(directory) {

@@ -13,8 +13,9 @@ export async function openResults(
     await services.storage.settings.update(settings);
     const { id: subjectId } = await storeSubject(services, subject);
     const { id, photos } = await storeSampleSession(services, subjectId, options);
-    if (photoBytes)
+    if (photoBytes) {
       await Promise.all(photos.map(({ uri }) => services.device.files.write(uri, photoBytes)));
+    }
     return id;
   });
   await page.goto(`/sessions/${sessionId}${query}`);

@@ -51,8 +51,9 @@ export function advanceDistractor(
 ): Distractor {
   const excludedKeys = new Set(previous?.excludedKeys);
   for (const [key, point] of placedPoints) {
-    if (isSpot(point) && getDistance(point, spot) > FRAGMENT_DISTANCE_CM * pxPerCm)
+    if (isSpot(point) && getDistance(point, spot) > FRAGMENT_DISTANCE_CM * pxPerCm) {
       excludedKeys.add(key);
+    }
   }
   const { x, y } = previous?.lastSeen ?? spot;
   return { position: { x: 2 * spot.x - x, y: 2 * spot.y - y }, lastSeen: spot, excludedKeys };

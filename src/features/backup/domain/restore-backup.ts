@@ -74,8 +74,9 @@ async function writeNewerRecords<T extends { id: string; updatedAt: string }>(
   records: readonly T[],
 ) {
   for (const record of records) {
-    if (isNewer(record, await transaction.get(table, record.id)))
+    if (isNewer(record, await transaction.get(table, record.id))) {
       transaction.put(table, record.id, record);
+    }
   }
 }
 

@@ -9,8 +9,9 @@ export function useCameraAccess() {
   const [access, setAccess] = useState<CameraAccess | "requesting">("requesting");
 
   useEffect(() => {
-    if (access === "requesting")
+    if (access === "requesting") {
       camera.requestAccess().then(setAccess, () => setAccess("unavailable"));
+    }
     if (access !== "denied") return;
     const subscription = AppState.addEventListener("change", async (state) => {
       if (state === "active" && (await camera.hasAccess())) setAccess("granted");

@@ -1,8 +1,8 @@
+import { splitIntoBatches } from "../../../core/batches";
 import type { FileStore } from "../../../core/device/files/types";
 import { createExportPath } from "../../../core/device/share/export-path";
 import type { ExportFile } from "../../../core/device/share/types";
 import type { StorageServices } from "../../../core/services";
-import { splitIntoBatches } from "../../../core/storage/batches";
 import { UserFacingError } from "../../../core/text/user-facing-error";
 import type { Codebook } from "./codebook";
 import { formatCsvHeader, formatCsvRows } from "./csv-format";

@@ -33,8 +33,9 @@ export function canDismissSideWarnings(slot: PhotoSlot, warnings: readonly strin
 export function swapSides(photo: Photo, baseKeys: readonly string[]): void {
   for (const landmark of photo.landmarks) {
     const { baseKey, side } = parseLandmarkKey(landmark.key);
-    if (side && baseKeys.includes(baseKey))
+    if (side && baseKeys.includes(baseKey)) {
       landmark.key = toSideKey(baseKey, getOppositeSide(side));
+    }
   }
 }
 

@@ -50,8 +50,9 @@ function CropPanel({ editor, cropRect }: EditorProps & { readonly cropRect: Rect
 }
 
 function describePhoto({ view, cameraEnd }: Photo): string {
-  if (view !== "bend")
+  if (view !== "bend") {
     return "Crop out the room, or flip a mirrored selfie so that left and right are true.";
+  }
   return `The camera is ${cameraEnd === "head" ? "at the person's head" : "behind the person"}, which decides left and right.`;
 }
 

@@ -18,8 +18,9 @@ const WIDE_FIGURE_HEIGHT = 136;
 
 function describePrompt({ photo, slot }: Editor, { action, key }: PointPrompt): string {
   if (action === "adjust") return "Drag or nudge to adjust";
-  if (action === "check")
+  if (action === "check") {
     return `Check this estimate · ${listEstimatedLandmarks(photo, slot).length} left`;
+  }
   if (!slot.requiredLandmarks.includes(key)) return "Tap to place · optional";
   const requiredCount = slot.requiredLandmarks.length;
   const placedCount = requiredCount - listMissingLandmarks(slot, photo.landmarks).length;

@@ -49,8 +49,9 @@ export function DrawingCapture({ request }: { readonly request: CaptureRequest }
   );
 
   useEffect(() => {
-    if (isLoaded && svgRef.current)
+    if (isLoaded && svgRef.current) {
       captureJpeg(svgRef.current).then(request.resolve, request.reject);
+    }
   }, [isLoaded, request]);
 
   const width = Math.round(JPEG_WIDTH_PX / PixelRatio.get());

@@ -14,8 +14,9 @@ import { MaskPrompt } from "./mask-prompt";
 export function ExportStatus({ exporter: { state, cancel } }: { readonly exporter: Exporter }) {
   if (state.status === "idle") return null;
   if (state.status === "failed") return <Notice kind="error" message={state.message} />;
-  if (state.status === "needsMask")
+  if (state.status === "needsMask") {
     return <MaskPrompt error={state.error} onDecided={state.retry} onCancel={cancel} />;
+  }
   return (
     <Row gap="md">
       {state.capture && <DrawingCapture key={state.capture.id} request={state.capture} />}

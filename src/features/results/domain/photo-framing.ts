@@ -17,11 +17,12 @@ const MIN_CLEAR_WIDTH_SHARE = 0.45;
 
 function listFramedPoints(photo: Photo): Point[] {
   const points = [...photo.landmarks, ...photo.rulers.flatMap(({ a, b }) => [a, b])];
-  if (points.length === 0)
+  if (points.length === 0) {
     return [
       { x: 0, y: 0 },
       { x: photo.widthPx, y: photo.heightPx },
     ];
+  }
   const head = estimateHeadRect(photo.landmarks);
   return head ? [...points, { x: head.x + head.w / 2, y: head.y + head.h / 8 }] : points;
 }

@@ -37,16 +37,18 @@ function describeProblem({
   missingLandmarks,
   hasSideWarning,
 }: SlotResults): string | undefined {
-  if (hasSideWarning)
+  if (hasSideWarning) {
     return `${slot.title}: left and right look swapped. Check its points before you save.`;
+  }
   if (missingLandmarks.length === 0) return undefined;
   const names = missingLandmarks.map(getLandmarkName).join(", ");
   return `${slot.title} needs these points before you can save: ${names}.`;
 }
 
 function createNote({ slot, notAssessed }: SlotResults): string | undefined {
-  if (slot.phase === "neutral")
+  if (slot.phase === "neutral") {
     return "The starting position, from which each movement is measured.";
+  }
   if (notAssessed.length === 0) return undefined;
   const note = `Not assessed: ${notAssessed.map(getMeasureTitle).join(", ")}.`;
   return slot.neutralSlotId

@@ -49,8 +49,9 @@ export function NewSessionScreen({ subjectId }: { readonly subjectId: string }) 
   const { runWhenUnlocked } = useProGate();
   const { startSession } = useSessionFlow();
   const [choice, setChoice] = useState(getLastSessionChoice);
-  if (!subject.data)
+  if (!subject.data) {
     return <RecordFallback isLoading={subject.status === "loading"} recordName="person" />;
+  }
 
   const options = [...BUILT_IN_OPTIONS, ...customOptions];
   const selectedOption = options.find(

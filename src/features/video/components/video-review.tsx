@@ -52,8 +52,9 @@ export function VideoReview(props: VideoReviewProps) {
   }
 
   async function openResultVideo() {
-    if (await trackStore.flush())
+    if (await trackStore.flush()) {
       navigation.navigate("VideoResult", { sessionId: session.id, stepId });
+    }
   }
 
   async function finishAnalysis() {

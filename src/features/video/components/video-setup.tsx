@@ -47,8 +47,9 @@ export function VideoSetup(props: WorkspaceProps & { onAnalyzed(): void }) {
     const options = { ...control, poseDetector, previousFrames };
     const { track, view } = await analyzeVideo(file, settings, options);
     await trackStore.replace(track, { ...settings, view });
-    if (session.testType === "video")
+    if (session.testType === "video") {
       updateSession(session.id, (draft) => (draft.mode = settings.mode));
+    }
     onAnalyzed();
   }
 
