@@ -1,8 +1,7 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactNode, Suspense } from "react";
+import type { ReactNode } from "react";
 import { ErrorBoundary } from "../components/error-boundary";
-import { LoadingScreen } from "../components/fallback-screens";
 import { usePalette } from "../theme/palette-provider";
 import type { Route } from "./routes/define-route";
 import { STACK_ROUTES } from "./routes/stack-routes";
@@ -27,11 +26,7 @@ const LINKING: LinkingOptions<ReactNavigation.RootParamList> = {
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function renderScreenLayout({ children }: { children: ReactNode }) {
-  return (
-    <ErrorBoundary>
-      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
 export function RootNavigator() {

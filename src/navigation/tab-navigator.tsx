@@ -1,21 +1,20 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { lazy, Suspense } from "react";
-import { LoadingScreen } from "../components/fallback-screens";
+import { createLazyComponent } from "../components/lazy-component";
 import { HomeScreen } from "../features/subjects/screens/home-screen";
 import type { TabParamList } from "./routes/stack-routes";
 import { TabBar } from "./tab-bar";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const ExercisesScreen = lazy(async () => ({
-  default: (await import("../features/exercises/screens/exercises-screen")).ExercisesScreen,
-}));
-const ToolsScreen = lazy(async () => ({
-  default: (await import("../features/tools/screens/tools-screen")).ToolsScreen,
-}));
-const SettingsScreen = lazy(async () => ({
-  default: (await import("../features/settings/screens/settings-screen")).SettingsScreen,
-}));
+const ExercisesScreen = createLazyComponent(
+  async () => (await import("../features/exercises/screens/exercises-screen")).ExercisesScreen,
+);
+const ToolsScreen = createLazyComponent(
+  async () => (await import("../features/tools/screens/tools-screen")).ToolsScreen,
+);
+const SettingsScreen = createLazyComponent(
+  async () => (await import("../features/settings/screens/settings-screen")).SettingsScreen,
+);
 
 export const TAB_PATHS: Record<keyof TabParamList, string> = {
   Home: "",
@@ -26,11 +25,7 @@ export const TAB_PATHS: Record<keyof TabParamList, string> = {
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Suspense fallback={<LoadingScreen />}>{children}</Suspense>}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Exercises" component={ExercisesScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />

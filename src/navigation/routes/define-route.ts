@@ -1,4 +1,5 @@
-import { type ComponentType, lazy } from "react";
+import type { ComponentType } from "react";
+import { createLazyComponent } from "../../components/lazy-component";
 
 /** A screen receives its route's params as props. */
 export interface Route<Params> {
@@ -14,10 +15,9 @@ export type Routes<ParamList> = {
 };
 
 /** Defines a route whose code loads when it is first opened. */
-export function defineRoute<Params>(
+export function defineRoute<Params extends object>(
   path: string,
   loadScreen: () => Promise<ComponentType<Params>>,
 ): Route<Params> {
-  const Screen = lazy(async () => ({ default: await loadScreen() }));
-  return { path, Screen: Screen as ComponentType<Params> };
+  return { path, Screen: createLazyComponent(loadScreen) };
 }

@@ -1,6 +1,7 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
-import { lazy, Suspense, useCallback } from "react";
+import { useCallback } from "react";
 import { Card, ListCard } from "../../../components/card";
+import { createLazyComponent } from "../../../components/lazy-component";
 import { ListRow } from "../../../components/list-row";
 import { Notice } from "../../../components/notice";
 import { Section } from "../../../components/section";
@@ -14,14 +15,15 @@ import { loadMeasurements } from "../store/history-queries";
 /** About the height of a panel with two series, so that the timeline beneath barely moves. */
 const PLACEHOLDER_HEIGHT = 580;
 
-const ProgressPanel = lazy(async () => ({
-  default: (await import("./progress-panel")).ProgressPanel,
-}));
-
 const LOADING_CARD = (
   <Card style={{ height: PLACEHOLDER_HEIGHT }}>
     <Spinner />
   </Card>
+);
+
+const ProgressPanel = createLazyComponent(
+  async () => (await import("./progress-panel")).ProgressPanel,
+  LOADING_CARD,
 );
 
 const EMPTY_CARD = (
@@ -53,14 +55,12 @@ function ProgressLoader({ subject: { id: subjectId }, sessionCount }: ProgressSe
   if (!histories) return LOADING_CARD;
   if (!histories[0]) return EMPTY_CARD;
   return (
-    <Suspense fallback={LOADING_CARD}>
-      <ProgressPanel
-        subjectId={subjectId}
-        histories={histories}
-        defaultHistory={histories[0]}
-        canCompare={sessionCount > 1}
-      />
-    </Suspense>
+    <ProgressPanel
+      subjectId={subjectId}
+      histories={histories}
+      defaultHistory={histories[0]}
+      canCompare={sessionCount > 1}
+    />
   );
 }
 
