@@ -69,8 +69,9 @@ export function createBatchingStore(store: KeyValueStore): KeyValueStore {
       }),
     removeMany: (keys) =>
       runSettled(async () => {
-        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL))
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
           await store.removeMany(batch);
+        }
       }),
   };
 }
