@@ -98,6 +98,25 @@ test("a draft that cannot be saved stays in memory until a retry", async ({ page
   expect(JSON.parse(records[`session/${sessionId}`]).data.skippedTaskIds).toEqual(["front"]);
 });
 
+test("Back during an import keeps the photo as a draft and stays on Home", async ({ page }) => {
+  await openCapture(page);
+  await getButton(page, "Import").waitFor();
+  // The import stalls at its first write for as long as this lock is held.
+  const releaseLock = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    navigator.locks.request("aplomb-write", () => promise);
+    return resolve;
+  });
+  await importFile(page, getSamplePath("front"));
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.locks.query()).pending.length))
+    .toBeGreaterThan(0);
+  await pressButton(page, "Back");
+  await releaseLock.evaluate((resolve) => resolve());
+  await expect(page.getByRole("button", { name: /^Test A.*Draft/ })).toBeVisible();
+  await expect(page).not.toHaveURL(/photos/);
+});
+
 test("Skip moves on to the next view", async ({ page }) => {
   await openCapture(page);
   await pressButton(page, "Skip");

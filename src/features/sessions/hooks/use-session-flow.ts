@@ -13,6 +13,8 @@ export function useSessionFlow() {
   const { storage } = useServices();
 
   function replaceScreen({ name, params }: SessionRoute): void {
+    // The user may have left during an import, and another screen would then be replaced.
+    if (!navigation.isFocused()) return;
     // popTo returns to an overview that is already open, and otherwise replaces this screen too.
     const isOverview = name === "Results" || name === "ProtocolRun";
     navigation.dispatch(StackActions[isOverview ? "popTo" : "replace"](name, params));
