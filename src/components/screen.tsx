@@ -35,6 +35,7 @@ function Header({ title, subtitle, isTab, headerActions }: ScreenProps) {
       <Column fill>
         <Text
           role="heading"
+          aria-level={1}
           variant={isTab ? "title" : "heading"}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}

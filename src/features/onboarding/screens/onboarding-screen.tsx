@@ -35,7 +35,7 @@ export function OnboardingScreen() {
     <Screen actionBar={acceptButton}>
       <Column align="center" gap="sm" style={{ paddingTop: SPACING.xl }}>
         <Logo size={72} />
-        <Text role="heading" variant="value" centered>
+        <Text role="heading" aria-level={1} variant="value" centered>
           Welcome to Aplomb
         </Text>
         <Text tone="muted" centered>
