@@ -4,7 +4,7 @@ import type { PixelBuffer } from "../../src/core/vision/pixels";
 import type { Crop } from "../../src/core/vision/pose-detector";
 import { createBodyCrop, toImagePoint } from "./crop";
 import { createTensor, readCrop } from "./input-tensor";
-import { type ModelContext, sigmoid } from "./model-runner";
+import { type ModelContext, applySigmoid } from "./model-runner";
 
 /** What the detector takes for a person. Only the landmark model can verify it. */
 export interface Candidate {
@@ -67,7 +67,12 @@ function decodePrediction(
     (boxes[index * VALUES_PER_ANCHOR + offset] as number) / DETECTOR_RESOLUTION;
   const getPoint = (offset: number) =>
     toImagePoint(region, { x: anchor.x + getValue(offset), y: anchor.y + getValue(offset + 1) });
-  return { score: sigmoid(logit), chin: getPoint(0), hipCenter: getPoint(4), extent: getPoint(6) };
+  return {
+    score: applySigmoid(logit),
+    chin: getPoint(0),
+    hipCenter: getPoint(4),
+    extent: getPoint(6),
+  };
 }
 
 function isSamePerson(best: Prediction, other: Prediction): boolean {

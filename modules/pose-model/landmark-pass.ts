@@ -8,7 +8,7 @@ import type {
 } from "../../src/core/vision/pose-detector";
 import { createBodyCrop, toImagePoint } from "./crop";
 import { createTensor, readCrop } from "./input-tensor";
-import { type ModelContext, sigmoid } from "./model-runner";
+import { type ModelContext, applySigmoid } from "./model-runner";
 
 export interface Pose {
   readonly landmarks: readonly Joint[];
@@ -58,7 +58,7 @@ function refineOnHeatmap(heatmaps: Float32Array, pointIndex: number, point: Poin
   for (let row = rows.first; row <= rows.last; row++) {
     for (let column = columns.first; column <= columns.last; column++) {
       const cell = row * HEATMAP_RESOLUTION + column;
-      const weight = sigmoid(heatmaps[cell * POINT_COUNT + pointIndex] as number);
+      const weight = applySigmoid(heatmaps[cell * POINT_COUNT + pointIndex] as number);
       peak = Math.max(peak, weight);
       total += weight;
       sumX += column * weight;
@@ -94,8 +94,8 @@ export function decodePose(outputs: Float32Array[], crop: Crop, isMirrored = fal
     key,
     ...getPoint(index),
     depth: (getValue(index, 2) / resolution) * crop.sidePx,
-    visibility: sigmoid(getValue(index, 3)),
-    presence: sigmoid(getValue(index, 4)),
+    visibility: applySigmoid(getValue(index, 3)),
+    presence: applySigmoid(getValue(index, 4)),
   });
   const pairedJoints = (Object.keys(JOINT_INDICES) as PairedJoint[]).flatMap((name) => {
     const [left, right] = JOINT_INDICES[name];

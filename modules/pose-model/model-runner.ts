@@ -15,4 +15,4 @@ export interface ModelContext {
   readonly source: PixelSource;
 }
 
-export const sigmoid = (logit: number) => 1 / (1 + Math.exp(-logit));
+export const applySigmoid = (logit: number) => 1 / (1 + Math.exp(-logit));

@@ -8,13 +8,13 @@ import { TESTS } from "../tests/catalog";
 const STANDING_SLOTS = listSlots(Object.keys(TESTS).map((testType) => ({ testType })));
 const MIRRORED_SIDES = { left: "right", right: "left" };
 
-const arbitraryNumber = (min, max) => fc.double({ min, max, noNaN: true });
+const createNumberArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 
 /** The sample person's landmarks, each displaced by up to 20 px. */
-function arbitraryPhoto(view) {
+function createPhotoArbitrary(view) {
   const entries = Object.entries(readSampleTruth(view).landmarks).map(([key, { x, y }]) => [
     key,
-    fc.tuple(arbitraryNumber(x - 20, x + 20), arbitraryNumber(y - 20, y + 20)),
+    fc.tuple(createNumberArbitrary(x - 20, x + 20), createNumberArbitrary(y - 20, y + 20)),
   ]);
   return fc
     .record(Object.fromEntries(entries))
@@ -30,7 +30,7 @@ function mapLandmarks(photo, transform) {
 
 describe.each(STANDING_SLOTS)("the $view view", (slot) => {
   const listValues = (photo) => evaluateSlot(slot, photo).map(({ value, flag }) => [value, flag]);
-  const photos = arbitraryPhoto(slot.view);
+  const photos = createPhotoArbitrary(slot.view);
 
   test("has values for the sample person", () => {
     fc.assert(fc.property(photos, (photo) => listValues(photo).length > 0));
@@ -40,8 +40,8 @@ describe.each(STANDING_SLOTS)("the $view view", (slot) => {
     fc.assert(
       fc.property(
         photos,
-        arbitraryNumber(0.2, 5),
-        arbitraryNumber(-999, 999),
+        createNumberArbitrary(0.2, 5),
+        createNumberArbitrary(-999, 999),
         (photo, scale, offset) => {
           const moved = mapLandmarks(photo, ({ x, y }) => ({
             x: x * scale + offset,

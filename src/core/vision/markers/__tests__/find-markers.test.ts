@@ -25,14 +25,22 @@ test.each(MARKER_PICTURES)("finds exactly the markers of $name", async ({ filePa
 });
 
 test("measures a disc's centre to a fraction of a pixel", async () => {
-  const tenths = (min, max) => fc.integer({ min: min * 10, max: max * 10 }).map((n) => n / 10);
+  const createTenthsArbitrary = (min, max) =>
+    fc.integer({ min: min * 10, max: max * 10 }).map((n) => n / 10);
   await fc.assert(
-    fc.asyncProperty(tenths(30, 870), tenths(30, 1170), tenths(5, 25), async (x, y, radius) => {
-      const markers = findMarkers(await renderScene(`<circle cx="${x}" cy="${y}" r="${radius}"/>`));
-      expect(markers).toHaveLength(1);
-      expect(getDistance(markers[0], { x, y })).toBeLessThan(0.3);
-      expect(Math.abs(markers[0].radiusPx - radius)).toBeLessThan(0.3);
-    }),
+    fc.asyncProperty(
+      createTenthsArbitrary(30, 870),
+      createTenthsArbitrary(30, 1170),
+      createTenthsArbitrary(5, 25),
+      async (x, y, radius) => {
+        const markers = findMarkers(
+          await renderScene(`<circle cx="${x}" cy="${y}" r="${radius}"/>`),
+        );
+        expect(markers).toHaveLength(1);
+        expect(getDistance(markers[0], { x, y })).toBeLessThan(0.3);
+        expect(Math.abs(markers[0].radiusPx - radius)).toBeLessThan(0.3);
+      },
+    ),
     { numRuns: 20 },
   );
 });
