@@ -1,5 +1,12 @@
 import { getSamplePath, readSampleTruth } from "../support/samples";
-import { addSubject, importFile, launchAndAccept, pressButton, startTest } from "./support/actions";
+import {
+  addSubject,
+  importFile,
+  launchAndAccept,
+  pressButton,
+  saveAssessment,
+  startTest,
+} from "./support/actions";
 import { readBrowserStorage } from "./support/browser-storage";
 import { confirmPlumbLine, placeLandmarks } from "./support/editor";
 import { expect, test } from "./support/test";
@@ -69,7 +76,7 @@ for (const input of ["touch", "mouse"]) {
       await placeLandmarks(page, readSampleTruth(view).landmarks, input);
       await pressButton(page, view === VIEWS.at(-1) ? "Results" : "Next");
     }
-    await pressButton(page, "Save");
+    await saveAssessment(page);
     const timelineRow = page.getByRole("button", { name: /^Four-view analysis/ });
     await expect(timelineRow).toContainText("out of range");
     await page.reload();

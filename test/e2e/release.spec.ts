@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { measureFirstScreenKb } from "../../bench/support/release-app";
 import { getSamplePath, readSampleTruth } from "../support/samples";
-import { addSubject, importFile, pressButton, startTest } from "./support/actions";
+import { addSubject, importFile, pressButton, saveAssessment, startTest } from "./support/actions";
 import { downloadBackup } from "./support/backups";
 import { seedStorage } from "./support/browser-storage";
 import { confirmPlumbLine, placeLandmarks } from "./support/editor";
@@ -27,8 +27,7 @@ test("acceptance 11: a full assessment is saved with the network off", async ({ 
     await placeLandmarks(page, readSampleTruth(view).landmarks, "touch");
     await pressButton(page, view === "left" ? "Results" : "Next");
   }
-  await pressButton(page, "Save");
-  await page.waitForURL(/people/);
+  await saveAssessment(page);
 
   await page.reload();
   await expect(

@@ -1,5 +1,11 @@
 import { getSamplePath, readSampleTruth } from "../support/samples";
-import { getButton, getVisibleText, importFile, pressButton } from "./support/actions";
+import {
+  getButton,
+  getVisibleText,
+  importFile,
+  pressButton,
+  saveAssessment,
+} from "./support/actions";
 import { readBrowserStorage, simulateFullDevice } from "./support/browser-storage";
 import { confirmPlumbLine, openEditor, placeLandmarks } from "./support/editor";
 import { getMeasureCard, getSummary, openResults } from "./support/results";
@@ -49,7 +55,7 @@ test("Save stores a conclusion that was typed just before, and returns to the ti
 }) => {
   await openResults(page, { step: "knee", status: "draft" });
   await page.getByRole("textbox", { name: "Conclusion" }).fill("Review in six weeks.");
-  await pressButton(page, "Save");
+  await saveAssessment(page);
   await expect(getTimelineEntry(page)).not.toContainText("Draft");
 
   await page.reload();

@@ -41,3 +41,9 @@ export async function importFile(page, file, buttonName = "Import") {
   await pressButton(page, buttonName);
   await (await fileChooser).setFiles(file);
 }
+
+/** Saves the results, and waits until the browser's history has reached the subject's page. */
+export async function saveAssessment(page) {
+  await pressButton(page, "Save");
+  await page.waitForURL(/\/people\/[\w-]+$/);
+}
