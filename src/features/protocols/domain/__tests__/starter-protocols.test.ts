@@ -23,3 +23,11 @@ test("a later launch does not restore a deleted starter", async () => {
   await addStarterProtocols(storage);
   expect(await listNames(storage)).toEqual(["Desk worker", "Scoliosis screen"]);
 });
+
+test("a later launch writes nothing for the starter protocols", async () => {
+  const { device, storage } = createMemoryServices();
+  await addStarterProtocols(storage);
+  const setMany = jest.spyOn(device.keyValueStore, "setMany");
+  await addStarterProtocols(storage);
+  expect(setMany).not.toHaveBeenCalled();
+});
