@@ -1,17 +1,13 @@
-import Download from "lucide-react-native/icons/download";
 import KeyRound from "lucide-react-native/icons/key-round";
-import Share from "lucide-react-native/icons/share-2";
 import { useState } from "react";
-import { Button } from "../../../components/button";
 import { ListCard } from "../../../components/card";
 import { ChipGroup } from "../../../components/chips";
-import { Row } from "../../../components/layout";
 import { ChoiceRow, ListRow } from "../../../components/list-row";
 import { Screen } from "../../../components/screen";
 import { Section } from "../../../components/section";
 import { Text } from "../../../components/text";
 import { formatCount } from "../../../core/text/numbers";
-import { ExportStatus } from "../../reports/components/export-status";
+import { FileExportBar } from "../../reports/components/file-export-bar";
 import { CSV_TABLES, type CsvTable } from "../domain/csv-tables";
 import type { ScopeOption } from "../domain/scope-options";
 import { useCsvExport } from "../hooks/use-csv-export";
@@ -35,28 +31,13 @@ export function ExportForm({ options, initialOption }: ExportFormProps) {
     );
   }
 
-  const isDisabled = tables.length === 0 || exporter.isRunning;
   const actionBar = (
-    <>
-      <ExportStatus exporter={exporter} />
-      <Row gap="sm">
-        <Button
-          fill
-          variant="secondary"
-          icon={Share}
-          label="Share"
-          disabled={isDisabled}
-          onPress={() => exportTables("share", { scope, tables, usesCodes })}
-        />
-        <Button
-          fill
-          icon={Download}
-          label="Export CSV"
-          disabled={isDisabled}
-          onPress={() => exportTables("save", { scope, tables, usesCodes })}
-        />
-      </Row>
-    </>
+    <FileExportBar
+      exporter={exporter}
+      saveLabel="Export CSV"
+      disabled={tables.length === 0}
+      onExport={(destination) => exportTables(destination, { scope, tables, usesCodes })}
+    />
   );
 
   return (

@@ -1,14 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import Download from "lucide-react-native/icons/download";
-import Share2 from "lucide-react-native/icons/share-2";
 import { Button } from "../../../components/button";
-import { Column, Row } from "../../../components/layout";
+import { Column } from "../../../components/layout";
 import { Notice } from "../../../components/notice";
 import { CONTENT_STYLE, Screen } from "../../../components/screen";
 import { useFileUri } from "../../../components/use-file-uri";
 import { createExportPath } from "../../../core/device/share/export-path";
 import { formatDate } from "../../../core/text/dates";
-import { ExportStatus } from "../../reports/components/export-status";
+import { FileExportBar } from "../../reports/components/file-export-bar";
 import { type ExportDestination, useExporter } from "../../reports/hooks/use-exporter";
 import { useResultVideo } from "../hooks/use-result-video";
 import { TaskProgress } from "./task-progress";
@@ -36,26 +34,11 @@ export function ResultVideo({
   }
 
   const actionBar = uri ? (
-    <>
-      <ExportStatus exporter={exporter} />
-      <Row gap="sm">
-        <Button
-          fill
-          variant="secondary"
-          icon={Share2}
-          label="Share"
-          disabled={exporter.isRunning}
-          onPress={() => exportVideo("share", uri)}
-        />
-        <Button
-          fill
-          icon={Download}
-          label="Export MP4"
-          disabled={exporter.isRunning}
-          onPress={() => exportVideo("save", uri)}
-        />
-      </Row>
-    </>
+    <FileExportBar
+      exporter={exporter}
+      saveLabel="Export MP4"
+      onExport={(destination) => exportVideo(destination, uri)}
+    />
   ) : null;
 
   return (
