@@ -1,6 +1,6 @@
 import type { Landmark, Photo } from "../model/photo";
 import type { Point, Rect } from "../model/primitives";
-import { containsPoint, getDistance } from "./geometry";
+import { containsPoint, getDistance, getRectCenter } from "./geometry";
 import { createPointLookup } from "./landmarks";
 import type { PointLookup } from "./types";
 
@@ -56,7 +56,7 @@ export function decideMasks(
   const headRect = estimateHeadRect(frame.landmarks);
   if (!headRect) return frame.faceRects.length > 0 ? frame.faceRects : undefined;
 
-  const headCenter = { x: headRect.x + headRect.w / 2, y: headRect.y + headRect.h / 2 };
+  const headCenter = getRectCenter(headRect);
   const isHeadCovered = frame.faceRects.some((rect) => containsPoint(rect, headCenter));
   return isHeadCovered ? frame.faceRects : [...frame.faceRects, headRect];
 }

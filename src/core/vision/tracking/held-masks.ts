@@ -1,4 +1,4 @@
-import { containsPoint, getBounds } from "../../measure/geometry";
+import { containsPoint, getBounds, getRectCenter } from "../../measure/geometry";
 import type { Point, Rect } from "../../model/primitives";
 
 /** A mask outlasts its face by this long, in case the detector only missed it. */
@@ -24,8 +24,6 @@ interface HeadState {
   readonly velocity: Point;
 }
 
-export const getCenter = ({ x, y, w, h }: Rect): Point => ({ x: x + w / 2, y: y + h / 2 });
-
 /** Covers the head at `timeMs`, whether it has stopped or moved on. */
 function predictMask({ mask, velocity, timeMs: seenMs }: HeadState, timeMs: number): Rect {
   const elapsedMs = timeMs - seenMs;
@@ -41,7 +39,7 @@ function predictMask({ mask, velocity, timeMs: seenMs }: HeadState, timeMs: numb
 }
 
 function isSameHead(head: HeadState, mask: Rect, timeMs: number): boolean {
-  return containsPoint(predictMask(head, timeMs), getCenter(mask)) && mask.w > head.mask.w / 2;
+  return containsPoint(predictMask(head, timeMs), getRectCenter(mask)) && mask.w > head.mask.w / 2;
 }
 
 function advanceHead(previous: HeadState | undefined, mask: Rect, timeMs: number): HeadState {
@@ -50,7 +48,7 @@ function advanceHead(previous: HeadState | undefined, mask: Rect, timeMs: number
   const weight = Math.min(1, Math.abs(elapsedMs) / VELOCITY_WINDOW_MS);
   const getSpeed = (axis: keyof Point) =>
     (1 - weight) * previous.velocity[axis] +
-    (weight * (getCenter(mask)[axis] - getCenter(previous.mask)[axis])) / elapsedMs;
+    (weight * (getRectCenter(mask)[axis] - getRectCenter(previous.mask)[axis])) / elapsedMs;
   return { mask, timeMs, velocity: { x: getSpeed("x"), y: getSpeed("y") } };
 }
 

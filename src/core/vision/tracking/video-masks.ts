@@ -1,11 +1,11 @@
 import { toRect } from "../../drawing/sizes";
-import { containsPoint, getDistance } from "../../measure/geometry";
+import { containsPoint, getDistance, getRectCenter } from "../../measure/geometry";
 import { findLandmark } from "../../measure/landmarks";
 import { decideMasks } from "../../measure/masks";
 import type { Landmark } from "../../model/photo";
 import type { Point, Rect, Size } from "../../model/primitives";
 import type { TrackedFrame } from "../../model/video-track";
-import { getCenter, listHeldMasks } from "./held-masks";
+import { listHeldMasks } from "./held-masks";
 import { estimateVideoScale } from "./track-markers";
 
 /** How far any part of the face can be from each landmark in any pose, nearest first. */
@@ -46,7 +46,7 @@ function decideFrameMasks({ landmarks, faceRects = [] }: TrackedFrame, pxPerCm: 
     const isCovered = headMasks.some(
       (mask) =>
         mask.w >= MIN_HEAD_WIDTH_CM * pxPerCm &&
-        getDistance(getCenter(mask), landmark) <= reachPx &&
+        getDistance(getRectCenter(mask), landmark) <= reachPx &&
         (!headCenter || containsPoint(mask, headCenter)),
     );
     const reachMask = {

@@ -1,4 +1,4 @@
-import { containsPoint } from "../../../core/measure/geometry";
+import { containsPoint, getRectCenter } from "../../../core/measure/geometry";
 import { decideMasks } from "../../../core/measure/masks";
 import type { PhotoSlot } from "../../../core/measure/types";
 import type { Photo } from "../../../core/model/photo";
@@ -19,7 +19,7 @@ function mapGeometry(photo: Photo, mapPoint: (point: Point) => Point): void {
     if (point) Object.assign(point, mapPoint(point));
   }
   for (const rect of [...photo.faceRects, ...(photo.maskRects ?? [])]) {
-    const center = mapPoint({ x: rect.x + rect.w / 2, y: rect.y + rect.h / 2 });
+    const center = mapPoint(getRectCenter(rect));
     Object.assign(rect, { x: center.x - rect.w / 2, y: center.y - rect.h / 2 });
   }
 }

@@ -39,7 +39,7 @@ export function getSeriesStyle(seriesIndex: number, palette: Palette): SeriesSty
 }
 
 /** The marker of an estimated value is hollow. */
-export function createMarkerShapes(center: Point, style: SeriesStyle, estimated: boolean): Shape[] {
+function createMarkerShapes(center: Point, style: SeriesStyle, estimated: boolean): Shape[] {
   const { color, hollowColor, cornerCount, rotationDeg, radius } = style;
   const top = { x: center.x, y: center.y - radius };
   const points = Array.from({ length: cornerCount + 1 }, (_, index) =>
